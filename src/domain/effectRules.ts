@@ -33,7 +33,8 @@ export function isActiveAt(span: Pick<Effect, 'startMs' | 'endMs'>, timestampMs:
   return timestampMs > span.startMs - 1 && timestampMs < span.endMs + 1;
 }
 
-function getLargestBoxSide(keyframes: Keyframe[], sourceSize: Size): number {
+/** In source pixels. */
+export function getLargestBoxSide(keyframes: Keyframe[], sourceSize: Size): number {
   return keyframes.reduce(
     (side, { w, h }) => Math.max(side, w * sourceSize.width, h * sourceSize.height),
     0,

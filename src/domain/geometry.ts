@@ -86,3 +86,27 @@ export function interpolateBox(
     h: from.h + (to.h - from.h) * fraction,
   };
 }
+
+/** The box that has `first` and `second` as opposite corners. */
+export function createBox(first: NormalizedPoint, second: NormalizedPoint): NormalizedBox {
+  return {
+    x: Math.min(first.x, second.x),
+    y: Math.min(first.y, second.y),
+    w: Math.abs(first.x - second.x),
+    h: Math.abs(first.y - second.y),
+  };
+}
+
+/** Clockwise from the top left, so that corner `(index + 2) % 4` is opposite corner `index`. */
+export function getBoxCorners({ x, y, w, h }: NormalizedBox): NormalizedPoint[] {
+  return [
+    { x, y },
+    { x: x + w, y },
+    { x: x + w, y: y + h },
+    { x, y: y + h },
+  ];
+}
+
+export function clampToFrame({ x, y }: NormalizedPoint): NormalizedPoint {
+  return { x: clamp(x, 0, 1), y: clamp(y, 0, 1) };
+}

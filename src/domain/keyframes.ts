@@ -25,3 +25,23 @@ export function getBoxAt(keyframes: Keyframe[], timestampMs: number): Normalized
   const fraction = previous === next ? 0 : (timestampMs - previous.tMs) / (next.tMs - previous.tMs);
   return interpolateBox(previous, next, fraction);
 }
+
+/** A keyframe at `tMs` that leaves the interpolated path unchanged. */
+export function sampleKeyframe(keyframes: Keyframe[], tMs: number): Keyframe {
+  const previous = keyframes[Math.max(findNextKeyframeIndex(keyframes, tMs) - 1, 0)];
+  return previous.tMs === tMs
+    ? previous
+    : { ...getBoxAt(keyframes, tMs), tMs, confidence: previous.confidence };
+}
+
+/** The path from `startMs` to `endMs`, with a keyframe at both ends. Empty if `endMs` is earlier. */
+export function sliceKeyframes(keyframes: Keyframe[], startMs: number, endMs: number): Keyframe[] {
+  if (endMs <= startMs) {
+    return endMs === startMs ? [sampleKeyframe(keyframes, startMs)] : [];
+  }
+  return [
+    sampleKeyframe(keyframes, startMs),
+    ...keyframes.filter(({ tMs }) => tMs > startMs && tMs < endMs),
+    sampleKeyframe(keyframes, endMs),
+  ];
+}

@@ -37,6 +37,8 @@ export interface Keyframe extends NormalizedBox {
   /** Integer. */
   tMs: number;
   confidence: number;
+  /** Set on a keyframe that the user placed. A later correction nearby does not move it. */
+  isManual?: true;
 }
 
 export type ReviewReason =

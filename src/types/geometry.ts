@@ -33,3 +33,6 @@ export interface ViewPoint {
   viewX: number;
   viewY: number;
 }
+
+/** Points from the top left of the editor's canvas. */
+export interface ViewRect extends ViewPoint, Size {}
