@@ -1,0 +1,26 @@
+import { useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { colors } from '../../config/theme';
+
+/** Fills its parent with the accent gradient. A rounded parent needs `overflow: 'hidden'`. */
+export function GradientFill() {
+  const gradientId = useId();
+  return (
+    <View aria-hidden style={styles.fill}>
+      <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
+        <Defs>
+          <LinearGradient id={gradientId} x1={0} y1={0} x2={1} y2={0}>
+            <Stop offset={0} stopColor={colors.accent} />
+            <Stop offset={1} stopColor={colors.accentEnd} />
+          </LinearGradient>
+        </Defs>
+        <Rect width={1} height={1} fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});
