@@ -1,0 +1,114 @@
+import type { NormalizedBox, Size } from '../../types/geometry';
+import type { PixelFrame } from '../../types/media';
+import { classifyColors, createColorModel, getColorScore, trainColorModel } from './colorModel';
+import {
+  CELL_COUNT,
+  createSearchPatch,
+  extractPatch,
+  getCellRect,
+  GRID_SIDE,
+  type SearchPatch,
+} from './searchPatch';
+import { computeFilterResponse, createTranslationFilter, trainFilter } from './translationFilter';
+
+/** Context around the object, in geometric means of its sides, so a thin plate gets enough too. */
+const CONTEXT_RATIO = 1.5;
+/** Share of the colour score in the choice between peaks, as in Staple. */
+const COLOR_WEIGHT = 0.3;
+/** Colour only chooses between cells whose response reaches this share of the highest. */
+const MIN_CANDIDATE_RATIO = 0.5;
+
+export interface Match {
+  box: NormalizedBox;
+  /** Height of the filter's response at `box`. */
+  peak: number;
+  /** Distance from the expected position, as a share of the searched region. */
+  offsetRatio: number;
+  patch: SearchPatch;
+}
+
+/** Finds the object's position at a given size. */
+export interface Locator {
+  /** Searches around `expectedBox`. Leaves the patch of `keptMatch` intact, and no other. */
+  findMatch(frame: PixelFrame, expectedBox: NormalizedBox, keptMatch?: Match): Match;
+  learnAppearance(patch: SearchPatch, box: NormalizedBox, learningRate: number): void;
+}
+
+/** Position, -0.5 to 0.5, of the vertex of the parabola through three neighbouring values. */
+function getVertexOffset(before: number, center: number, after: number): number {
+  const curvature = 2 * center - before - after;
+  return curvature > 0 ? Math.max(-0.5, Math.min(0.5, (after - before) / (2 * curvature))) : 0;
+}
+
+function getRegionScale(box: NormalizedBox, frameSize: Size): Size {
+  const width = box.w * frameSize.width;
+  const height = box.h * frameSize.height;
+  const context = CONTEXT_RATIO * Math.sqrt(width * height);
+  return { width: 1 + context / width, height: 1 + context / height };
+}
+
+export function createLocator(firstFrame: PixelFrame, firstBox: NormalizedBox): Locator {
+  const regionScale = getRegionScale(firstBox, firstFrame);
+  const patches = [createSearchPatch(), createSearchPatch()];
+  const filter = createTranslationFilter(patches[0]);
+  const colorModel = createColorModel();
+
+  function getRegion(box: NormalizedBox): NormalizedBox {
+    const w = box.w * regionScale.width;
+    const h = box.h * regionScale.height;
+    return { x: box.x + (box.w - w) / 2, y: box.y + (box.h - h) / 2, w, h };
+  }
+
+  function findBestCell(response: Float32Array, patch: SearchPatch, box: NormalizedBox): number {
+    const { width, height } = getCellRect(patch, box);
+    const columnRadius = Math.floor(width / 2);
+    const rowRadius = Math.floor(height / 2);
+    const minResponse = Math.max(...response) * MIN_CANDIDATE_RATIO;
+    classifyColors(colorModel, patch);
+    let bestCell = (CELL_COUNT + GRID_SIDE) / 2;
+    let bestScore = 0;
+    for (let cell = GRID_SIDE; cell < CELL_COUNT - GRID_SIDE; cell++) {
+      if (response[cell] > minResponse) {
+        const column = cell % GRID_SIDE;
+        const row = (cell - column) / GRID_SIDE;
+        const colorScore = getColorScore(colorModel, column, row, columnRadius, rowRadius);
+        const score = (1 - COLOR_WEIGHT) * response[cell] + COLOR_WEIGHT * colorScore;
+        if (score > bestScore) {
+          bestScore = score;
+          bestCell = cell;
+        }
+      }
+    }
+    return bestCell;
+  }
+
+  function findMatch(frame: PixelFrame, expectedBox: NormalizedBox, keptMatch?: Match): Match {
+    const patch = keptMatch?.patch === patches[0] ? patches[1] : patches[0];
+    extractPatch(patch, frame, getRegion(expectedBox));
+    const response = computeFilterResponse(filter, patch);
+    const cell = findBestCell(response, patch, expectedBox);
+    const peak = response[cell];
+    const column =
+      (cell % GRID_SIDE) + getVertexOffset(response[cell - 1], peak, response[cell + 1]);
+    const row =
+      Math.floor(cell / GRID_SIDE) +
+      getVertexOffset(response[cell - GRID_SIDE], peak, response[cell + GRID_SIDE]);
+    const offsetX = (column + 0.5) / GRID_SIDE - 0.5;
+    const offsetY = (row + 0.5) / GRID_SIDE - 0.5;
+    const box = {
+      ...expectedBox,
+      x: expectedBox.x + offsetX * patch.region.w,
+      y: expectedBox.y + offsetY * patch.region.h,
+    };
+    return { box, peak, offsetRatio: Math.hypot(offsetX, offsetY), patch };
+  }
+
+  function learnAppearance(patch: SearchPatch, box: NormalizedBox, learningRate: number): void {
+    trainFilter(filter, patch, box, learningRate);
+    trainColorModel(colorModel, patch, box, learningRate);
+  }
+
+  extractPatch(patches[0], firstFrame, getRegion(firstBox));
+  learnAppearance(patches[0], firstBox, 1);
+  return { findMatch, learnAppearance };
+}
