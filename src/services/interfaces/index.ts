@@ -45,6 +45,8 @@ export interface PlatformServices {
   deviceLocale: DeviceLocale;
   cameraCapture: CameraCapture;
   playback: Playback;
+  /** Lets touches and playback run between two long steps of a job. It must not use a timer. */
+  yieldToEventLoop(): Promise<void>;
 }
 
 /** The platform's services, and those written once in TypeScript on top of them. */
