@@ -1,0 +1,80 @@
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { AppError } from '../../../src/domain/errors';
+import { limitSize } from '../../../src/domain/geometry';
+import type { PhotoMetadata, PixelFrame } from '../../../src/types/media';
+import { getClockwiseRotation, runDecodingTool } from './tools';
+
+const HEIF_SIGNATURE = /^....ftyp(heic|heix|mif1|avif)/s;
+const IMAGE_FORMATS = 'jpeg_pipe,png_pipe,apng,webp_pipe,bmp_pipe,tiff_pipe,gif,gif_pipe';
+/** Through a pipe, FFmpeg sees no extension to trust and no `%` to expand. */
+const INPUT_ARGUMENTS = ['-v', 'error', '-format_whitelist', IMAGE_FORMATS, '-i', 'pipe:0'];
+
+/** FFmpeg 5 cannot read HEIF, so libheif converts it to an upright PNG first. */
+function convertHeif(path: string): Buffer {
+  const directory = mkdtempSync(join(tmpdir(), 'veilcut-heif-'));
+  try {
+    const pngPath = join(directory, 'photo.png');
+    runDecodingTool(path, 'heif-convert', [resolve(path), pngPath]);
+    return readFileSync(pngPath);
+  } finally {
+    rmSync(directory, { recursive: true });
+  }
+}
+
+function readImage(path: string): Buffer {
+  const bytes = readFileSync(path);
+  return HEIF_SIGNATURE.test(bytes.toString('latin1', 0, 12)) ? convertHeif(path) : bytes;
+}
+
+function probeImage(path: string, image: Buffer): PhotoMetadata {
+  const probeArguments = [
+    ...INPUT_ARGUMENTS,
+    ...'-of json -show_frames -read_intervals %+#1'.split(' '),
+  ];
+  const report = runDecodingTool(path, 'ffprobe', probeArguments, image);
+  const frame = JSON.parse(report.toString()).frames?.[0];
+  if (!frame) {
+    throw new AppError('unsupportedFile', `${path} holds no picture`);
+  }
+  const { width, height } = frame;
+  const isUpright = getClockwiseRotation(frame.side_data_list) % 180 === 0;
+  return isUpright ? { width, height } : { width: height, height: width };
+}
+
+function flattenOntoWhite(pixels: Uint8Array): void {
+  for (let alphaOffset = 3; alphaOffset < pixels.length; alphaOffset += 4) {
+    const alpha = pixels[alphaOffset];
+    if (alpha < 255) {
+      for (let offset = alphaOffset - 3; offset < alphaOffset; offset += 1) {
+        pixels[offset] = Math.round((pixels[offset] * alpha) / 255) + 255 - alpha;
+      }
+      pixels[alphaOffset] = 255;
+    }
+  }
+}
+
+export function probePhotoFile(path: string): PhotoMetadata {
+  return probeImage(path, readImage(path));
+}
+
+export function decodePhotoFile(path: string, maxLongSide: number): PixelFrame {
+  const image = readImage(path);
+  const { width, height } = limitSize(probeImage(path, image), maxLongSide);
+  const filters = `scale=${width}:${height}:flags=area+accurate_rnd+full_chroma_int,format=rgba`;
+  const outputArguments = `-frames:v 1 -vf ${filters} -f rawvideo pipe:1`.split(' ');
+  const decodeArguments = [
+    '-xerror',
+    '-err_detect',
+    'explode',
+    ...INPUT_ARGUMENTS,
+    ...outputArguments,
+  ];
+  const pixels = new Uint8Array(runDecodingTool(path, 'ffmpeg', decodeArguments, image));
+  if (pixels.length !== width * height * 4) {
+    throw new AppError('unsupportedFile', `${path} decodes to ${pixels.length} bytes`);
+  }
+  flattenOntoWhite(pixels);
+  return { pixels: pixels.buffer, width, height, timestampMs: 0 };
+}
