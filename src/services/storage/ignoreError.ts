@@ -1,0 +1,2 @@
+/** A rejection handler for clean-up and for caches, which the next launch puts right. */
+export function ignoreError(): void {}

@@ -1,0 +1,63 @@
+import { EMPTY_EFFECT_SET } from '../../domain/effectCreation';
+import { getErrorCode } from '../../domain/errors';
+import type { ErrorCode } from '../../types/errors';
+import type { Project } from '../../types/project';
+import type { AppServices, MediaFile } from '../interfaces';
+import { probeMedia } from '../probeMedia';
+import { ignoreError } from './ignoreError';
+
+type ImportServices = Pick<
+  AppServices,
+  'fileSystem' | 'mediaEngine' | 'projectStore' | 'thumbnailRenderer'
+>;
+
+/** The causes that lie in the file itself, so that a second attempt would fail too. */
+const PERMANENT_ERROR_CODES: ErrorCode[] = ['unsupportedFile', 'videoTooLong', 'mediaTooLarge'];
+
+async function importFile(
+  { mediaEngine, projectStore, thumbnailRenderer }: ImportServices,
+  file: MediaFile,
+  origin: Project['origin'],
+): Promise<string> {
+  const source = await probeMedia(mediaEngine, file);
+  // Rendering decodes a frame, which exposes a codec that is unsupported behind a valid container.
+  const thumbnail = await thumbnailRenderer
+    .renderProjectThumbnail(source, EMPTY_EFFECT_SET)
+    .catch((error: unknown) => {
+      if (getErrorCode(error) === 'unsupportedFile') {
+        throw error;
+      }
+      return undefined;
+    });
+  const project = await projectStore.createProject(source, origin);
+  if (thumbnail !== undefined) {
+    await projectStore.saveThumbnail(project, thumbnail).catch(ignoreError);
+  }
+  return project.id;
+}
+
+/** Resolves with the new project's id. A failure deletes `file`, which is the picker's copy. */
+export async function importPickedFile(services: ImportServices, file: MediaFile): Promise<string> {
+  try {
+    return await importFile(services, file, 'import');
+  } catch (error) {
+    await services.fileSystem.deletePath(file.path).catch(ignoreError);
+    throw error;
+  }
+}
+
+/** Resolves with the new project's id. A failure keeps `file`, which is the user's only copy. */
+export async function importCapturedFile(
+  services: ImportServices,
+  file: MediaFile,
+): Promise<string> {
+  const retainedFile = await services.projectStore.retainCapture(file);
+  try {
+    return await importFile(services, retainedFile, 'camera');
+  } catch (error) {
+    if (PERMANENT_ERROR_CODES.includes(getErrorCode(error))) {
+      await services.projectStore.markCaptureUnreadable(retainedFile);
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,65 @@
+import { addTrackedEffects, type CreationContext } from '../../domain/effectCreation';
+import { FACE_MARGIN_RATIO, TARGET_MARGIN_RATIO } from '../../domain/effectRules';
+import { findUnmatchedFaces } from '../../domain/faceMerge';
+import type { TargetJobRequest } from '../../domain/projectFileTypes';
+import { continueTrack } from '../../domain/trackEdits';
+import type { JobContext } from '../../types/job';
+import type { Project } from '../../types/project';
+import type { RootState } from '../rootReducer';
+import { selectEffectSet } from '../selectors';
+import { editCommitted, effectSelected } from '../slices/editorSlice';
+import { toastShown } from '../slices/toastSlice';
+import type { AppThunk } from '../thunkTypes';
+
+function getCreationContext(project: Project, { settings }: RootState): CreationContext {
+  return {
+    project,
+    appearance: { style: settings.defaultStyle, strength: settings.defaultStrength },
+  };
+}
+
+/** Adds the outcome of a job to the state. The runner dispatches it only if the job completes. */
+export type JobCompletion = AppThunk<void>;
+
+export function runFaceJob(project: Project, job: JobContext): AppThunk<Promise<JobCompletion>> {
+  return async (_dispatch, _getState, { services }) => {
+    const results = await services.faceAnalyzer.analyzeFaces(project, job);
+
+    return (dispatch, getState) => {
+      const before = selectEffectSet(getState());
+      const newFaces = findUnmatchedFaces(before, results);
+      if (newFaces.length === 0) {
+        dispatch(toastShown({ kind: results.length === 0 ? 'noFacesFound' : 'noNewFacesFound' }));
+        return;
+      }
+      const context = getCreationContext(project, getState());
+      const effectSet = addTrackedEffects(before, 'face', newFaces, context);
+      dispatch(editCommitted({ effectSet, editedAtMs: Date.now() }));
+    };
+  };
+}
+
+export function runTargetJob(
+  project: Project,
+  { box, timestampMs, direction, effectId }: TargetJobRequest,
+  job: JobContext,
+): AppThunk<Promise<JobCompletion>> {
+  return async (_dispatch, getState, { services }) => {
+    const before = selectEffectSet(getState());
+    const isFace = before.effects.some(({ id, kind }) => id === effectId && kind === 'face');
+    const marginRatio = isFace ? FACE_MARGIN_RATIO : TARGET_MARGIN_RATIO;
+    const result = await services.objectTracker.trackObject(
+      { source: project, box, timestampMs, direction, marginRatio },
+      job,
+    );
+
+    return dispatch => {
+      const effectSet =
+        effectId === undefined
+          ? addTrackedEffects(before, 'target', [result], getCreationContext(project, getState()))
+          : continueTrack(before, effectId, result, direction);
+      dispatch(editCommitted({ effectSet, editedAtMs: Date.now() }));
+      dispatch(effectSelected(effectId ?? effectSet.effects[effectSet.effects.length - 1].id));
+    };
+  };
+}

@@ -1,0 +1,126 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { getErrorCode } from '../../domain/errors';
+import type { EffectSet } from '../../types/effect';
+import {
+  selectCanEdit,
+  selectCanRedo,
+  selectCanUndo,
+  selectEffectSet,
+  selectStoredProject,
+} from '../selectors';
+import {
+  editCommitted,
+  editRedone,
+  editUndone,
+  projectClosed,
+  projectOpened,
+  projectOpenFailed,
+  projectRequested,
+} from '../slices/editorSlice';
+import type { AppThunk } from '../thunkTypes';
+import { abandonJob, restoreInterruptedJob } from './jobThunks';
+import { refreshProjectList, renderMissingThumbnail } from './projectListThunks';
+import { flushProject, saveOpenProject } from './saveThunks';
+import { showFailure } from './toastThunks';
+
+export function openProject(projectId: string): AppThunk {
+  return async (dispatch, getState, { services }) => {
+    const isRequested = () =>
+      getState().editor.projectId === projectId && getState().editor.status === 'loading';
+
+    const { editor } = getState();
+    if (editor.projectId === projectId && editor.status !== 'failed') {
+      return;
+    }
+    const closing = dispatch(closeProject());
+    dispatch(projectRequested(projectId));
+    try {
+      const { project, effectSet, pendingJob } = await services.projectStore.loadProject(projectId);
+      if (isRequested()) {
+        dispatch(projectOpened({ project, effectSet }));
+        if (pendingJob) {
+          dispatch(restoreInterruptedJob(projectId, pendingJob));
+        }
+      }
+    } catch (error) {
+      if (isRequested()) {
+        dispatch(projectOpenFailed(getErrorCode(error)));
+      }
+    }
+    await closing;
+  };
+}
+
+/**
+ * Empties the editor before the first await, so that another project can open at once. Resolves
+ * when the job has released its codecs and files.
+ */
+export function releaseProject(): AppThunk {
+  return dispatch => {
+    const jobEnded = dispatch(abandonJob());
+    dispatch(projectClosed());
+    return jobEnded;
+  };
+}
+
+/** With `projectId`, closes only that project: a screen can unmount after its successor opened. */
+export function closeProject(projectId?: string): AppThunk {
+  return async (dispatch, getState) => {
+    const openProjectId = getState().editor.projectId;
+    if (openProjectId === null || (projectId ?? openProjectId) !== openProjectId) {
+      return;
+    }
+    const storedProject = selectStoredProject(getState());
+    await Promise.all([dispatch(releaseProject()), dispatch(flushProject())]);
+    await dispatch(refreshProjectList());
+    if (storedProject) {
+      await dispatch(renderMissingThumbnail(openProjectId, storedProject));
+    }
+  };
+}
+
+function applyEdit(action: UnknownAction): AppThunk<void> {
+  return dispatch => {
+    // A finished export or a Retry would refer to effects that no longer exist.
+    void dispatch(abandonJob());
+    dispatch(action);
+    void dispatch(saveOpenProject());
+  };
+}
+
+/** Applies `edit` as one undo step. Returns whether the effects changed. */
+export function commitEdit(edit: (effectSet: EffectSet) => EffectSet): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    if (!selectCanEdit(getState())) {
+      return false;
+    }
+    const before = selectEffectSet(getState());
+    let after: EffectSet;
+    try {
+      after = edit(before);
+    } catch (error) {
+      dispatch(showFailure('editFailed', error));
+      return false;
+    }
+    if (after !== before) {
+      dispatch(applyEdit(editCommitted({ effectSet: after, editedAtMs: Date.now() })));
+    }
+    return after !== before;
+  };
+}
+
+export function undoEdit(): AppThunk<void> {
+  return (dispatch, getState) => {
+    if (selectCanUndo(getState())) {
+      dispatch(applyEdit(editUndone({ editedAtMs: Date.now() })));
+    }
+  };
+}
+
+export function redoEdit(): AppThunk<void> {
+  return (dispatch, getState) => {
+    if (selectCanRedo(getState())) {
+      dispatch(applyEdit(editRedone({ editedAtMs: Date.now() })));
+    }
+  };
+}
