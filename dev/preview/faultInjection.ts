@@ -1,0 +1,64 @@
+import { AppError } from '../../src/domain/errors';
+import type { FaceDetector, FileSystem, MediaEngine } from '../../src/services/interfaces';
+import { applyFaults, hasParameterValue, type Operation } from './queryParameters';
+
+type AsyncMethod<Args extends unknown[], Result> = (...args: Args) => Promise<Result>;
+
+function addFaults<Args extends unknown[], Result>(
+  operation: Operation,
+  method: AsyncMethod<Args, Result>,
+): AsyncMethod<Args, Result> {
+  return async (...args) => {
+    await applyFaults(operation);
+    return method(...args);
+  };
+}
+
+function addDiskFullFault<Args extends unknown[]>(
+  method: AsyncMethod<Args, void>,
+): AsyncMethod<Args, void> {
+  return async (...args) => {
+    if (hasParameterValue('disk', 'full')) {
+      throw new AppError('diskFull', 'The query has disk=full');
+    }
+    return method(...args);
+  };
+}
+
+export function addEngineFaults(engine: MediaEngine): MediaEngine {
+  return {
+    ...engine,
+    async openVideoSession(options) {
+      const session = await engine.openVideoSession(options);
+      return {
+        ...session,
+        readFrame: addFaults('decode', session.readFrame),
+        writeFrame: addDiskFullFault(addFaults('export', session.writeFrame)),
+      };
+    },
+  };
+}
+
+export function addDetectorFaults(detector: FaceDetector): FaceDetector {
+  return {
+    ...detector,
+    detectFaces: addFaults('faces', async frame =>
+      hasParameterValue('faces', 'none') ? [] : detector.detectFaces(frame),
+    ),
+  };
+}
+
+export function addFileSystemFaults(fileSystem: FileSystem): FileSystem {
+  return {
+    ...fileSystem,
+    listDirectory: addFaults('list', fileSystem.listDirectory),
+    readText: addFaults('open', fileSystem.readText),
+    moveFile: addDiskFullFault(addFaults('import', fileSystem.moveFile)),
+    writeText: addDiskFullFault(addFaults('save', fileSystem.writeText)),
+    writeBase64: addDiskFullFault(fileSystem.writeBase64),
+    getFreeByteCount: async () =>
+      hasParameterValue('disk', 'full') || hasParameterValue('disk', 'low')
+        ? 0
+        : fileSystem.getFreeByteCount(),
+  };
+}
