@@ -23,10 +23,14 @@ export interface ExportJobRequest {
 /** All that is needed to run a job again. */
 export type JobRequest = { type: 'faces' } | TargetJobRequest | ExportJobRequest;
 
-/** The content of one project file. */
 export interface StoredProject {
   project: Project;
   effectSet: EffectSet;
   /** Saved with the effects, so that a job is either still pending or has all its results. */
   pendingJob: JobRequest | null;
+}
+
+/** A stored project as it is on disk: `project.sourceUri` is relative to the private directory. */
+export interface ProjectFile extends Omit<StoredProject, 'project'> {
+  project: Omit<Project, 'thumbnailUri'>;
 }

@@ -5,6 +5,7 @@ import type { Project } from '../../types/project';
 import type { AppServices, MediaFile } from '../interfaces';
 import { probeMedia } from '../probeMedia';
 import { ignoreError } from './ignoreError';
+import { updateThumbnail } from './updateThumbnail';
 
 type ImportServices = Pick<
   AppServices,
@@ -15,24 +16,13 @@ type ImportServices = Pick<
 const PERMANENT_ERROR_CODES: ErrorCode[] = ['unsupportedFile', 'videoTooLong', 'mediaTooLarge'];
 
 async function importFile(
-  { mediaEngine, projectStore, thumbnailRenderer }: ImportServices,
+  services: ImportServices,
   file: MediaFile,
   origin: Project['origin'],
 ): Promise<string> {
-  const source = await probeMedia(mediaEngine, file);
-  // Rendering decodes a frame, which exposes a codec that is unsupported behind a valid container.
-  const thumbnail = await thumbnailRenderer
-    .renderProjectThumbnail(source, EMPTY_EFFECT_SET)
-    .catch((error: unknown) => {
-      if (getErrorCode(error) === 'unsupportedFile') {
-        throw error;
-      }
-      return undefined;
-    });
-  const project = await projectStore.createProject(source, origin);
-  if (thumbnail !== undefined) {
-    await projectStore.saveThumbnail(project, thumbnail).catch(ignoreError);
-  }
+  const source = await probeMedia(services.mediaEngine, file);
+  const project = await services.projectStore.createProject(source, origin);
+  await updateThumbnail(services, project, EMPTY_EFFECT_SET).catch(ignoreError);
   return project.id;
 }
 

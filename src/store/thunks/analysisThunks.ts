@@ -57,7 +57,7 @@ export function runTargetJob(
       const effectSet =
         effectId === undefined
           ? addTrackedEffects(before, 'target', [result], getCreationContext(project, getState()))
-          : continueTrack(before, effectId, result, direction);
+          : continueTrack(before, effectId, result, project);
       dispatch(editCommitted({ effectSet, editedAtMs: Date.now() }));
       dispatch(effectSelected(effectId ?? effectSet.effects[effectSet.effects.length - 1].id));
     };

@@ -6,6 +6,7 @@ import {
   selectCanRedo,
   selectCanUndo,
   selectEffectSet,
+  selectJob,
   selectStoredProject,
 } from '../selectors';
 import {
@@ -80,9 +81,11 @@ export function closeProject(projectId?: string): AppThunk {
 }
 
 function applyEdit(action: UnknownAction): AppThunk<void> {
-  return dispatch => {
-    // A finished export or a Retry would refer to effects that no longer exist.
-    void dispatch(abandonJob());
+  return (dispatch, getState) => {
+    if (selectJob(getState())?.type === 'export') {
+      // Share and Retry would hand out a file that lacks this edit.
+      void dispatch(abandonJob());
+    }
     dispatch(action);
     void dispatch(saveOpenProject());
   };

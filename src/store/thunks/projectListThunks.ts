@@ -1,5 +1,6 @@
 import type { StoredProject } from '../../services/interfaces';
 import { ignoreError } from '../../services/storage/ignoreError';
+import { updateThumbnail } from '../../services/storage/updateThumbnail';
 import { selectProjectSummaries } from '../selectors';
 import { projectListFailed, projectsListed } from '../slices/projectsSlice';
 import type { AppThunk } from '../thunkTypes';
@@ -16,11 +17,11 @@ export function refreshProjectList(): AppThunk {
 
 /** After a failure the card keeps its placeholder until the next close or launch. */
 export function renderMissingThumbnail(projectId: string, storedProject?: StoredProject): AppThunk {
-  return async (dispatch, getState, { services: { projectStore, thumbnailRenderer } }) => {
+  return async (dispatch, getState, { services }) => {
     async function renderThumbnail(): Promise<void> {
-      const { project, effectSet } = storedProject ?? (await projectStore.loadProject(projectId));
-      const base64 = await thumbnailRenderer.renderProjectThumbnail(project, effectSet);
-      await projectStore.saveThumbnail(project, base64);
+      const { project, effectSet } =
+        storedProject ?? (await services.projectStore.loadProject(projectId));
+      await updateThumbnail(services, project, effectSet);
     }
 
     const summary = selectProjectSummaries(getState()).find(({ id }) => id === projectId);

@@ -1,0 +1,19 @@
+import type { FileSystem } from '../interfaces';
+import { ignoreError } from './ignoreError';
+import { PARTIAL_FILE_SUFFIX } from './storageLayout';
+
+/** A file appears at `path`, which must not exist, only once `write` has finished it. */
+export async function writeAtomically(
+  fileSystem: FileSystem,
+  path: string,
+  write: (partialPath: string) => Promise<void>,
+): Promise<void> {
+  const partialPath = path + PARTIAL_FILE_SUFFIX;
+  try {
+    await write(partialPath);
+    await fileSystem.moveFile(partialPath, path);
+  } catch (error) {
+    await fileSystem.deletePath(partialPath).catch(ignoreError);
+    throw error;
+  }
+}
