@@ -1,6 +1,7 @@
 import { AppError } from '../../src/domain/errors';
 import type { FaceDetector, FileSystem, MediaEngine } from '../../src/services/interfaces';
 import { applyFaults, hasParameterValue, type Operation } from './queryParameters';
+import { CACHE_DIRECTORY } from './standIns/browserFileSystem';
 
 type AsyncMethod<Args extends unknown[], Result> = (...args: Args) => Promise<Result>;
 
@@ -53,8 +54,15 @@ export function addFileSystemFaults(fileSystem: FileSystem): FileSystem {
     ...fileSystem,
     listDirectory: addFaults('list', fileSystem.listDirectory),
     readText: addFaults('open', fileSystem.readText),
-    moveFile: addDiskFullFault(addFaults('import', fileSystem.moveFile)),
+    async moveFile(sourcePath, targetPath) {
+      // A save also ends with a move, which is not an import.
+      if (sourcePath.startsWith(CACHE_DIRECTORY)) {
+        await applyFaults('import');
+      }
+      await fileSystem.moveFile(sourcePath, targetPath);
+    },
     writeText: addDiskFullFault(addFaults('save', fileSystem.writeText)),
+    appendText: addDiskFullFault(fileSystem.appendText),
     writeBase64: addDiskFullFault(fileSystem.writeBase64),
     getFreeByteCount: async () =>
       hasParameterValue('disk', 'full') || hasParameterValue('disk', 'low')

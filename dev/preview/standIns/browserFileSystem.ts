@@ -2,7 +2,7 @@ import { AppError } from '../../../src/domain/errors';
 import type { FileSystem } from '../../../src/services/interfaces';
 import { DIRECTORY, type BlobStore } from './blobStore';
 
-const CACHE_DIRECTORY = '/cache';
+export const CACHE_DIRECTORY = '/cache';
 
 /** A new path for a file that the picker or the camera hands over. */
 export function createCachePath(extension: string): string {
@@ -56,6 +56,7 @@ export function createBrowserFileSystem(blobStore: BlobStore): FileSystem {
     getByteCount: async path => blobStore.getBlob(path).size,
     readText: async path => blobStore.getBlob(path).text(),
     writeText: (path, text) => writeBlob(path, new Blob([text])),
+    appendText: async (path, text) => writeBlob(path, new Blob([blobStore.getBlob(path), text])),
     writeBase64: (path, base64) =>
       writeBlob(path, new Blob([Uint8Array.from(atob(base64), byte => byte.charCodeAt(0))])),
     async moveFile(sourcePath, targetPath) {
