@@ -19,8 +19,8 @@ export interface Project extends SourceMedia {
   id: string;
   /** A `camera` project holds the only copy of its media. */
   origin: 'import' | 'camera';
-  /** Absolute path of a JPEG that shows the masked picture. */
-  thumbnailUri: string;
+  /** Absolute path of a JPEG of the masked picture; null while none shows the current effects. */
+  thumbnailUri: string | null;
   createdAt: string;
   updatedAt: string;
 }

@@ -18,6 +18,8 @@ export interface FileSystem {
   readText(path: string): Promise<string>;
   /** Not atomic: a kill or a failure can leave part of the file. The directory must exist. */
   writeText(path: string, text: string): Promise<void>;
+  /** Adds to the end of an existing file. */
+  appendText(path: string, text: string): Promise<void>;
   writeBase64(path: string, base64: string): Promise<void>;
   /** Rejects if `targetPath` exists. */
   moveFile(sourcePath: string, targetPath: string): Promise<void>;
