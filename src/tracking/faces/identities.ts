@@ -1,0 +1,62 @@
+import { findNextKeyframeIndex } from '../../domain/keyframes';
+import type { Keyframe, TrackingResult } from '../../types/effect';
+import type { IdentitySplit, Trajectory } from './trajectory';
+
+/** The first whole millisecond of a span that leaves out the frame at `timestampMs`. */
+export function getStartAfter(timestampMs: number): number {
+  return Math.ceil(timestampMs) + 1;
+}
+
+/** The last whole millisecond of a span that leaves out the frame at `timestampMs`. */
+export function getEndBefore(timestampMs: number): number {
+  return Math.floor(timestampMs) - 1;
+}
+
+/** The keyframes that decide the mask from `startMs` to `endMs`. */
+function sliceKeyframes(keyframes: Keyframe[], startMs: number, endMs: number): Keyframe[] {
+  const firstIndex = Math.max(0, findNextKeyframeIndex(keyframes, startMs) - 1);
+  return keyframes.slice(firstIndex, findNextKeyframeIndex(keyframes, endMs) + 1);
+}
+
+/** A split separates nobody unless the face was detected on both sides of it. */
+function separatesDetections(trajectory: Trajectory, split: IdentitySplit): boolean {
+  const lastDetectionMs = trajectory.follower.lastDetection.timestampMs;
+  return (
+    trajectory.firstDetectionMs <= split.startMs &&
+    (split.isCrossing ? lastDetectionMs > split.startMs : lastDetectionMs >= split.endMs)
+  );
+}
+
+/**
+ * Divides a flushed trajectory into one result for each identity. The results on both sides of a
+ * split cover its whole span, so whoever is there stays masked when either one is switched off.
+ */
+export function divideIntoIdentities(trajectory: Trajectory, endMs: number): TrackingResult[] {
+  const splits = trajectory.splits.filter(split => separatesDetections(trajectory, split));
+  const crossingMarkers = splits
+    .filter(split => split.isCrossing)
+    .map(split => Math.round((split.startMs + Math.min(split.endMs, endMs)) / 2))
+    .map(timeMs => ({ reason: 'ambiguousCrossing' as const, startMs: timeMs, endMs: timeMs }));
+  const markers = [...trajectory.reviewMarkers, ...crossingMarkers].sort(
+    (first, second) => first.startMs - second.startMs,
+  );
+
+  const startTimes = [trajectory.startMs, ...splits.map(split => getStartAfter(split.startMs))];
+  const endTimes = [...splits.map(split => Math.min(getEndBefore(split.endMs), endMs)), endMs];
+  return startTimes.map((startMs, index) => ({
+    startMs,
+    endMs: endTimes[index],
+    keyframes: sliceKeyframes(trajectory.keyframes, startMs, endTimes[index]),
+    reviewMarkers: markers.filter(
+      marker => marker.startMs >= startMs && marker.startMs < (startTimes[index + 1] ?? Infinity),
+    ),
+  }));
+}
+
+/** By start time, and then from left to right. */
+export function sortIdentities(results: TrackingResult[]): TrackingResult[] {
+  return [...results].sort(
+    (first, second) =>
+      first.startMs - second.startMs || first.keyframes[0].x - second.keyframes[0].x,
+  );
+}

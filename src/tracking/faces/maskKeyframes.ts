@@ -1,0 +1,47 @@
+import { FACE_MARGIN_RATIO } from '../../domain/effectRules';
+import { addMargin, interpolateBox, uniteBoxes } from '../../domain/geometry';
+import type { Keyframe } from '../../types/effect';
+import type { NormalizedBox } from '../../types/geometry';
+import type { Observation } from './types';
+
+/** A keyframe depends on this many observations on each side. */
+export const MASK_CONTEXT_COUNT = 2;
+/** A mask reaches this share of the way to its neighbours, since real motion is not linear. */
+const SWEEP_FRACTION = 0.5;
+
+/** Applies `combine` to each box and its two neighbours. An end is its own neighbour. */
+function mapNeighborhoods(
+  boxes: NormalizedBox[],
+  combine: (previous: NormalizedBox, box: NormalizedBox, next: NormalizedBox) => NormalizedBox,
+): NormalizedBox[] {
+  return boxes.map((box, index) => combine(boxes[index - 1] ?? box, box, boxes[index + 1] ?? box));
+}
+
+function coverMotion(boxes: NormalizedBox[]): NormalizedBox[] {
+  return mapNeighborhoods(boxes, (previous, box, next) =>
+    uniteBoxes(
+      box,
+      uniteBoxes(
+        interpolateBox(box, previous, SWEEP_FRACTION),
+        interpolateBox(box, next, SWEEP_FRACTION),
+      ),
+    ),
+  );
+}
+
+/** Fills in an edge that dips for one sample. No edge ever moves inward. */
+function smoothJitter(boxes: NormalizedBox[]): NormalizedBox[] {
+  return mapNeighborhoods(boxes, (previous, box, next) =>
+    uniteBoxes(box, interpolateBox(previous, next, 0.5)),
+  );
+}
+
+/** One keyframe for each observation. It contains the observation's extent and the face margin. */
+export function createMaskKeyframes(observations: Observation[]): Keyframe[] {
+  const masks = observations.map(({ extent }) => addMargin(extent, FACE_MARGIN_RATIO));
+  return smoothJitter(coverMotion(masks)).map((mask, index) => ({
+    ...mask,
+    tMs: Math.round(observations[index].timestampMs),
+    confidence: observations[index].confidence,
+  }));
+}

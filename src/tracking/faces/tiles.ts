@@ -1,0 +1,115 @@
+import { getBoxArea, getIntersectionArea, getLongSide, uniteBoxes } from '../../domain/geometry';
+import type { PixelRect, Size } from '../../types/geometry';
+import type { DetectedFace, PixelFrame } from '../../types/media';
+
+const BYTES_PER_PIXEL = 4;
+/** Each level's tiles have this share of the previous level's side. */
+const LEVEL_SCALE = 0.5;
+/** A level is worth its detector calls if it divides the smallest face by at least this. */
+const MIN_LEVEL_GAIN = 1.5;
+/** Faces under this share of the frame's long side are too small to be recognized. */
+const MIN_USEFUL_FACE_RATIO = 0.008;
+/** The overlap in smallest faces of the previous level: each face it misses fits in some tile. */
+const OVERLAP_FACE_COUNT = 2;
+const MIN_OVERLAP_RATIO = 0.15;
+const MAX_OVERLAP_RATIO = 0.5;
+/** Two detections are one face if this share of the smaller one lies in the other. */
+const MIN_DUPLICATE_OVERLAP = 0.6;
+
+/** What a detector declares: it finds the faces that reach both sizes. */
+interface DetectorLimits {
+  sizeRatio: number;
+  sizePx: number;
+}
+
+/** Evenly spread start positions of tiles that cover `length`. */
+function getTileStarts(length: number, tileLength: number, overlap: number): number[] {
+  if (length <= tileLength) {
+    return [0];
+  }
+  const stepCount = Math.ceil((length - tileLength) / (tileLength - overlap));
+  return Array.from({ length: stepCount + 1 }, (_, index) =>
+    Math.round(((length - tileLength) * index) / stepCount),
+  );
+}
+
+function createTileGrid(frameSize: Size, side: number, overlap: number): PixelRect[] {
+  const width = Math.min(side, frameSize.width);
+  const height = Math.min(side, frameSize.height);
+  return getTileStarts(frameSize.height, height, overlap).flatMap(top =>
+    getTileStarts(frameSize.width, width, overlap).map(left => ({ left, top, width, height })),
+  );
+}
+
+/** Overlapping tiles, largest first. Empty if tiles would not reveal smaller faces. */
+export function planTiles(
+  frameSize: Size,
+  { sizeRatio, sizePx }: DetectorLimits,
+  maxLevelCount: number,
+): PixelRect[] {
+  const longSide = getLongSide(frameSize);
+  const getSmallestFace = (inputSide: number) =>
+    Math.max(sizeRatio * inputSide, sizePx, MIN_USEFUL_FACE_RATIO * longSide);
+
+  const tiles: PixelRect[] = [];
+  let previousSide = longSide;
+  for (let level = 0; level < maxLevelCount; level++) {
+    const previousFace = getSmallestFace(previousSide);
+    const stride = previousSide * LEVEL_SCALE;
+    if (previousFace < MIN_LEVEL_GAIN * getSmallestFace(stride)) {
+      break;
+    }
+    const overlap = Math.min(
+      Math.max(OVERLAP_FACE_COUNT * previousFace, MIN_OVERLAP_RATIO * stride),
+      MAX_OVERLAP_RATIO * stride,
+    );
+    const side = Math.ceil(stride + overlap / 2) + 1;
+    tiles.push(...createTileGrid(frameSize, side, overlap));
+    previousSide = stride;
+  }
+  return tiles;
+}
+
+export function cropFrame(frame: PixelFrame, { left, top, width, height }: PixelRect): PixelFrame {
+  const rowLength = width * BYTES_PER_PIXEL;
+  const pixels = new ArrayBuffer(rowLength * height);
+  const bytes = new Uint8Array(pixels);
+  for (let row = 0; row < height; row++) {
+    const offset = ((top + row) * frame.width + left) * BYTES_PER_PIXEL;
+    bytes.set(new Uint8Array(frame.pixels, offset, rowLength), row * rowLength);
+  }
+  return { pixels, width, height, timestampMs: frame.timestampMs };
+}
+
+/** Converts a detection from the coordinates of `tile` to those of the frame. */
+export function mapFromTile(face: DetectedFace, tile: PixelRect, frameSize: Size): DetectedFace {
+  return {
+    x: (tile.left + face.x * tile.width) / frameSize.width,
+    y: (tile.top + face.y * tile.height) / frameSize.height,
+    w: (face.w * tile.width) / frameSize.width,
+    h: (face.h * tile.height) / frameSize.height,
+    confidence: face.confidence,
+  };
+}
+
+/**
+ * Adds one tile's detections to `faces`. A duplicate is united with the known face, because either
+ * of them can be a part that a tile's border cut off.
+ */
+export function mergeDetections(faces: DetectedFace[], tileFaces: DetectedFace[]): DetectedFace[] {
+  const mergedFaces = [...faces];
+  for (const tileFace of tileFaces) {
+    const index = faces.findIndex(
+      face =>
+        getIntersectionArea(face, tileFace) >=
+        MIN_DUPLICATE_OVERLAP * Math.min(getBoxArea(face), getBoxArea(tileFace)),
+    );
+    if (index < 0) {
+      mergedFaces.push(tileFace);
+    } else {
+      const confidence = Math.max(mergedFaces[index].confidence, tileFace.confidence);
+      mergedFaces[index] = { ...uniteBoxes(mergedFaces[index], tileFace), confidence };
+    }
+  }
+  return mergedFaces;
+}
