@@ -4,6 +4,9 @@ import { test as baseTest, expect } from '@playwright/test';
 const HARMLESS_MESSAGES = [
   // react-native-web's TouchableWithoutFeedback, which is react-native-modal's backdrop.
   /^Accessing element\.ref was removed in React 19/,
+  // LiteRT's start-up log, which Emscripten writes to standard error.
+  /^INFO: (\[\w+\.cc:\d+\]|Created TensorFlow Lite)/,
+  /^WARNING: \[npu_registry\.cc/,
 ];
 
 function isLocalUrl(url: string): boolean {

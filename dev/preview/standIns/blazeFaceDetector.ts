@@ -20,7 +20,10 @@ async function loadModel(): Promise<CompiledModel> {
 }
 
 /** RGB in -1..1. The frame keeps its aspect ratio and sits at the top left of the square. */
-function createInput(frame: PixelFrame, inputContext: OffscreenCanvasRenderingContext2D): Tensor {
+function getInputValues(
+  frame: PixelFrame,
+  inputContext: OffscreenCanvasRenderingContext2D,
+): Float32Array<ArrayBuffer> {
   const frameContext = createPixelContext(frame);
   const imageData = new ImageData(new Uint8ClampedArray(frame.pixels), frame.width, frame.height);
   frameContext.putImageData(imageData, 0, 0);
@@ -35,7 +38,7 @@ function createInput(frame: PixelFrame, inputContext: OffscreenCanvasRenderingCo
       values[pixelIndex * 3 + channel] = pixels[pixelIndex * 4 + channel] / 127.5 - 1;
     }
   }
-  return new Tensor(values, [1, INPUT_SIZE, INPUT_SIZE, 3]);
+  return values;
 }
 
 function decodeFaces(
@@ -79,11 +82,14 @@ export function createBlazeFaceDetector(): FaceDetector {
   let modelPromise: Promise<CompiledModel> | undefined;
 
   return {
-    smallestFace: { sizeRatio: 0.05, sizePx: 16 },
+    // On group photos, recall is flat down to this ratio and falls to a third at 0.03.
+    smallestFace: { sizeRatio: 0.05, sizePx: 12 },
     async detectFaces(frame) {
-      const input = createInput(frame, inputContext);
+      const values = getInputValues(frame, inputContext);
       modelPromise ??= loadModel();
-      const outputs = await (await modelPromise).run(input);
+      const model = await modelPromise;
+      const input = new Tensor(values, [1, INPUT_SIZE, INPUT_SIZE, 3]);
+      const outputs = await model.run(input);
       const [regressors, logits] = outputs.map(output => output.toTypedArray());
       const faces = suppressDuplicates(decodeFaces(frame, regressors, logits));
       [input, ...outputs].forEach(tensor => tensor.delete());
