@@ -11,7 +11,6 @@ export type SkiaApi = Pick<
   | 'FilterMode'
   | 'ImageFormat'
   | 'MipmapMode'
-  | 'PaintStyle'
   | 'StrokeCap'
   | 'StrokeJoin'
   | 'TileMode'

@@ -1,0 +1,87 @@
+import type { SkPaint, SkShader } from '@shopify/react-native-skia';
+import type { PixelRect, Size } from '../types/geometry';
+import { averageCells, getCellSourceRect, type CellGrid } from './cellAverages';
+import type { LayerFill } from './maskLayers';
+import { inflateRect } from './pixelRects';
+import {
+  createImageShader,
+  createReplacingPaint,
+  drawToImage,
+  type PlacedImage,
+} from './rasterImages';
+import type { SkiaScope } from './skiaScope';
+
+/** Original pixels, and the size of the whole frame that they are part of. */
+export interface FillSource extends PlacedImage {
+  frameSize: Size;
+}
+
+const SOLID_COLOR = 'black';
+/** The blur that follows hides the error of a rough mean. */
+const BLUR_SAMPLE_COUNT = 1;
+/** A Gaussian has no visible weight beyond three sigmas. */
+const BLUR_RADIUS_IN_SIGMAS = 3;
+/**
+ * A large blur runs on a copy reduced until its sigma is this many pixels, so its cost does not
+ * grow with the strength. Skia's CPU blur rounds sigma to a box width, and has this one exactly.
+ */
+const REDUCED_SIGMA = 2.5;
+
+function getBlurGrid(sigma: number, frameSize: Size): CellGrid {
+  const reduction = Math.max(1, sigma / REDUCED_SIGMA);
+  return { frameSize, cell: { width: reduction, height: reduction } };
+}
+
+function getBlurArea(sigma: number, area: PixelRect): PixelRect {
+  return inflateRect(area, BLUR_RADIUS_IN_SIGMAS * sigma);
+}
+
+/** The original pixels that `fill` depends on within `area`. It can extend past the frame. */
+export function getFillSourceRect(fill: LayerFill, frameSize: Size, area: PixelRect): PixelRect {
+  switch (fill.style) {
+    case 'mosaic':
+      return getCellSourceRect({ frameSize, cell: fill.cell }, area);
+    case 'blur':
+      return getCellSourceRect(getBlurGrid(fill.sigma, frameSize), getBlurArea(fill.sigma, area));
+    case 'solid':
+      return area;
+  }
+}
+
+function createBlurShader(
+  scope: SkiaScope,
+  source: FillSource,
+  sigma: number,
+  area: PixelRect,
+): SkShader {
+  const { Skia, TileMode } = scope.skia;
+  const grid = getBlurGrid(sigma, source.frameSize);
+  const reduced = averageCells(scope, source, grid, getBlurArea(sigma, area), BLUR_SAMPLE_COUNT);
+  const reducedSigma = sigma / grid.cell.width;
+  const filter = Skia.ImageFilter.MakeBlur(reducedSigma, reducedSigma, TileMode.Clamp);
+  const paint = createReplacingPaint(scope);
+  paint.setImageFilter(scope.retainObject(filter, 'ImageFilter.MakeBlur'));
+  const size = { width: reduced.image.width(), height: reduced.image.height() };
+  const image = drawToImage(scope, size, canvas => canvas.drawImage(reduced.image, 0, 0, paint));
+  return createImageShader(scope, { image, rect: reduced.rect }, 'linear');
+}
+
+/** A replacing paint, in frame coordinates, that is valid within `area`. */
+export function createFillPaint(
+  scope: SkiaScope,
+  source: FillSource,
+  fill: LayerFill,
+  area: PixelRect,
+): SkPaint {
+  const paint = createReplacingPaint(scope);
+  if (fill.style === 'solid') {
+    paint.setColor(scope.skia.Skia.Color(SOLID_COLOR));
+  } else if (fill.style === 'mosaic') {
+    const grid = { frameSize: source.frameSize, cell: fill.cell };
+    const cells = averageCells(scope, source, grid, area, fill.sampleCount);
+    paint.setShader(createImageShader(scope, cells, 'nearest'));
+  } else {
+    paint.setShader(createBlurShader(scope, source, fill.sigma, area));
+  }
+  return paint;
+}

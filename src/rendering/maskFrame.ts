@@ -1,0 +1,99 @@
+import type { Mask } from '../types/effect';
+import type { PixelRect, Size } from '../types/geometry';
+import type { PixelFrame } from '../types/media';
+import { drawEffects } from './drawEffects';
+import { getFillSourceRect } from './fills';
+import { getMaskLayers, type MaskLayer } from './maskLayers';
+import {
+  getFullRect,
+  hasOverlap,
+  intersectRects,
+  mergeRects,
+  roundRectOutward,
+  splitRect,
+  uniteRects,
+} from './pixelRects';
+import { BYTES_PER_PIXEL, copyToImage, createSurface, readCanvasPixels } from './rasterImages';
+import type { SkiaApi } from './skiaApi';
+import { runInScope } from './skiaScope';
+
+interface Tile {
+  rect: PixelRect;
+  /** The original pixels that the tile's layers read. */
+  sourceRect: PixelRect;
+}
+
+/** Bounds the duration and the memory of one step. */
+const MAX_TILE_SIDE = 1024;
+/** Mipmaps are exact means only while the sides are even, and must agree between tiles. */
+const SOURCE_ALIGNMENT = 32;
+
+function planTiles(layers: MaskLayer[], frameSize: Size): Tile[] {
+  const rects = mergeRects(layers.map(layer => layer.bounds));
+  return rects
+    .flatMap(rect => splitRect(rect, MAX_TILE_SIDE))
+    .map(rect => {
+      const sourceRect = layers
+        .filter(({ bounds }) => hasOverlap(bounds, rect))
+        .map(({ fill, bounds }) => getFillSourceRect(fill, frameSize, intersectRects(bounds, rect)))
+        .reduce(uniteRects, rect);
+      const alignedRect = roundRectOutward(sourceRect, SOURCE_ALIGNMENT);
+      return { rect, sourceRect: intersectRects(alignedRect, getFullRect(frameSize)) };
+    });
+}
+
+function renderTile(skia: SkiaApi, frame: PixelFrame, layers: MaskLayer[], tile: Tile): Uint8Array {
+  return runInScope(skia, scope => {
+    const image = scope.retainObject(copyToImage(skia, frame, tile.sourceRect), 'Image.MakeImage');
+    const canvas = createSurface(scope, tile.rect).getCanvas();
+    drawEffects(
+      skia,
+      canvas,
+      { image, rect: tile.sourceRect, frameSize: frame },
+      layers,
+      tile.rect,
+    );
+    return readCanvasPixels(skia, canvas, tile.rect);
+  });
+}
+
+function pastePixels(frame: PixelFrame, rect: PixelRect, pixels: Uint8Array): void {
+  const framePixels = new Uint8Array(frame.pixels);
+  const rowByteCount = rect.width * BYTES_PER_PIXEL;
+  for (let row = 0; row < rect.height; row += 1) {
+    const offset = ((rect.top + row) * frame.width + rect.left) * BYTES_PER_PIXEL;
+    framePixels.set(pixels.subarray(row * rowByteCount, (row + 1) * rowByteCount), offset);
+  }
+}
+
+/**
+ * Splits the masking of `frame` into short steps, so that a job can yield between them. The frame
+ * is masked only after all of them have run, in order.
+ */
+export function getMaskSteps(
+  skia: SkiaApi,
+  frame: PixelFrame,
+  sourceSize: Size,
+  masks: Mask[],
+): (() => void)[] {
+  const layers = getMaskLayers(masks, frame, sourceSize);
+  const tiles = planTiles(layers, frame);
+  const renderedTiles = new Map<PixelRect, Uint8Array>();
+
+  return tiles.map((tile, tileIndex) => () => {
+    renderedTiles.set(tile.rect, renderTile(skia, frame, layers, tile));
+    // A tile replaces its original pixels only once no later tile reads them.
+    const laterTiles = tiles.slice(tileIndex + 1);
+    renderedTiles.forEach((pixels, rect) => {
+      if (!laterTiles.some(({ sourceRect }) => hasOverlap(sourceRect, rect))) {
+        pastePixels(frame, rect, pixels);
+        renderedTiles.delete(rect);
+      }
+    });
+  });
+}
+
+/** Masks `frame` in place. The cost follows the masked area, and not the frame's size. */
+export function maskFrame(skia: SkiaApi, frame: PixelFrame, sourceSize: Size, masks: Mask[]): void {
+  getMaskSteps(skia, frame, sourceSize, masks).forEach(runStep => runStep());
+}
