@@ -8,7 +8,8 @@ export const DIRECTORY_NAMES = ['captures', 'imports', 'thumbnails', 'projects']
 export type DirectoryName = (typeof DIRECTORY_NAMES)[number];
 
 export const PARTIAL_FILE_SUFFIX = '.partial';
-export const MEDIA_EXTENSIONS: Record<MediaType, string> = { photo: 'jpg', video: 'mp4' };
+/** AVFoundation picks its parser by extension, and the QuickTime parser also reads MP4. */
+const MEDIA_EXTENSIONS: Record<MediaType, string> = { photo: 'jpg', video: 'mov' };
 
 export interface StoredFile {
   directoryName: DirectoryName;

@@ -18,6 +18,8 @@ export type ToastKind =
   | 'shareFailed'
   | 'noFacesFound'
   | 'noNewFacesFound'
+  | 'recordingInterrupted'
+  | 'recordingLimitReached'
   | 'recordingRecovered';
 
 export interface Toast {

@@ -2,7 +2,6 @@ import { createId } from '../../domain/createId';
 import { throwIfAborted } from '../../domain/errors';
 import type { ExportJobRequest } from '../../domain/projectFileTypes';
 import { ignoreError } from '../../services/storage/ignoreError';
-import { MEDIA_EXTENSIONS } from '../../services/storage/storageLayout';
 import type { JobContext } from '../../types/job';
 import type { MediaType, Project } from '../../types/project';
 import { selectEffectSet, selectExportResult } from '../selectors';
@@ -10,9 +9,11 @@ import { exportEncoded, type ExportResult } from '../slices/jobSlice';
 import type { AppThunk } from '../thunkTypes';
 import { runOrShowFailure } from './toastThunks';
 
+const OUTPUT_EXTENSIONS: Record<MediaType, string> = { photo: 'jpg', video: 'mp4' };
+
 /** Recipients see this name, so it holds no date and nothing of the source or the project. */
 function createOutputName(mediaType: MediaType): string {
-  return `Veilcut-${createId().split('-')[0]}.${MEDIA_EXTENSIONS[mediaType]}`;
+  return `Veilcut-${createId().split('-')[0]}.${OUTPUT_EXTENSIONS[mediaType]}`;
 }
 
 function encodeExport(
