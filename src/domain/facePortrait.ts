@@ -8,27 +8,29 @@ import {
   getIntersectionArea,
   getShortSide,
 } from './geometry';
-import { getBoxAt, sampleKeyframe } from './keyframes';
+import { getBoxAt, sampleKeyframe, sliceKeyframes } from './keyframes';
 
-/** Shares of a face's span. The ends are left out: there it is entering, leaving or turned away. */
-const CANDIDATE_FRACTIONS = [0.5, 0.4, 0.6, 0.3, 0.7, 0.2, 0.8];
+type Span = Pick<Effect, 'startMs' | 'endMs'>;
 
-/** Prefers a face that was detected with confidence and is wholly in the frame, then a large one. */
-function scorePortrait(keyframe: Keyframe): number {
+/**
+ * Prefers a face that was detected with confidence and is wholly in the frame, then a large one
+ * away from the ends of its span, where it is entering, leaving or turned away.
+ */
+function scorePortrait(keyframe: Keyframe, { startMs, endMs }: Span): number {
   const area = getBoxArea(keyframe);
   const visibleShare = getIntersectionArea(keyframe, FULL_FRAME) / area;
-  return (keyframe.confidence * visibleShare) ** 2 * area ** 0.25;
+  const distanceFromEndsMs = Math.min(keyframe.tMs - startMs, endMs - keyframe.tMs);
+  return (keyframe.confidence * visibleShare) ** 4 * (area * (distanceFromEndsMs + 1)) ** 0.25;
 }
 
 /** The time at which a face is easiest to recognize. */
-export function choosePortraitTimestamp(
-  { startMs, endMs }: Pick<Effect, 'startMs' | 'endMs'>,
-  keyframes: Keyframe[],
-): number {
-  return CANDIDATE_FRACTIONS.map(fraction =>
-    sampleKeyframe(keyframes, Math.round(startMs + (endMs - startMs) * fraction)),
-  ).reduce((best, candidate) => (scorePortrait(candidate) > scorePortrait(best) ? candidate : best))
-    .tMs;
+export function choosePortraitTimestamp(span: Span, keyframes: Keyframe[]): number {
+  const candidates = [
+    sampleKeyframe(keyframes, Math.round((span.startMs + span.endMs) / 2)),
+    ...sliceKeyframes(keyframes, span.startMs, span.endMs),
+  ];
+  const scores = candidates.map(keyframe => scorePortrait(keyframe, span));
+  return candidates[scores.indexOf(Math.max(...scores))].tMs;
 }
 
 /** A square of the frame around the face. */

@@ -1,5 +1,6 @@
 import type { Effect, EffectSet, Mask, MaskShape, PenStroke, Track } from '../types/effect';
 import { isActiveAt } from './effectRules';
+import { clamp } from './geometry';
 import { getBoxAt } from './keyframes';
 
 export interface Region {
@@ -8,6 +9,8 @@ export interface Region {
 }
 
 export interface MaskIndex {
+  /** Outside its span, an effect has the shape of the nearer end. */
+  getRegion(effect: Effect, timestampMs: number): Region;
   /** Every effect on the frame at `timestampMs`, switched-off ones included. */
   getRegionsAt(timestampMs: number): Region[];
   /** What the renderer draws on the frame at `timestampMs`. */
@@ -40,21 +43,30 @@ export function createMaskIndex({ effects, strokes, tracks }: EffectSet): MaskIn
     return bucket.effects;
   }
 
-  function getShape(effect: Effect, timestampMs: number): MaskShape {
+  function getRegion(effect: Effect, timestampMs: number): Region {
     const geometry = geometryByEffectId.get(effect.id);
     if (!geometry) {
       throw new Error(`Effect ${effect.id} has neither a stroke nor a track`);
     }
-    return 'keyframes' in geometry
-      ? { type: 'box', box: getBoxAt(geometry.keyframes, timestampMs) }
-      : { type: 'stroke', points: geometry.points, widthNorm: geometry.widthNorm };
+    const shape: MaskShape =
+      'keyframes' in geometry
+        ? {
+            type: 'box',
+            box: getBoxAt(geometry.keyframes, clamp(timestampMs, effect.startMs, effect.endMs)),
+          }
+        : { type: 'stroke', points: geometry.points, widthNorm: geometry.widthNorm };
+    return { effect, shape };
   }
 
   function getRegionsAt(timestampMs: number): Region[] {
     return getBucketEffects(timestampMs)
       .filter(effect => isActiveAt(effect, timestampMs))
-      .map(effect => ({ effect, shape: getShape(effect, timestampMs) }));
+      .map(effect => getRegion(effect, timestampMs));
   }
 
-  return { getRegionsAt, getMasksAt: timestampMs => getMasks(getRegionsAt(timestampMs)) };
+  return {
+    getRegion,
+    getRegionsAt,
+    getMasksAt: timestampMs => getMasks(getRegionsAt(timestampMs)),
+  };
 }

@@ -1,0 +1,44 @@
+import type { ComponentType } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../config/theme';
+import { useViewState } from '../../../hooks/editor/useEditorSession';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import type { EditorTool } from '../../../store/editorViewStore';
+import type { RootState } from '../../../store/rootReducer';
+import { selectJob } from '../../../store/selectors';
+import { FacesPanel } from './FacesPanel';
+import { JobPanel } from './JobPanel';
+import { PenPanel } from './PenPanel';
+import { SelectPanel } from './SelectPanel';
+import { TargetPanel } from './TargetPanel';
+
+const PANELS: Record<EditorTool, ComponentType> = {
+  pen: PenPanel,
+  faces: FacesPanel,
+  target: TargetPanel,
+  select: SelectPanel,
+};
+
+interface ToolPanelProps {
+  height: number;
+}
+
+function selectAnalysisState(state: RootState) {
+  const job = selectJob(state);
+  return job?.type === 'export' ? undefined : job?.state;
+}
+
+export function ToolPanel({ height }: ToolPanelProps) {
+  const tool = useViewState(view => view.tool);
+  const analysisState = useAppSelector(selectAnalysisState);
+  const Panel = analysisState === 'running' || analysisState === 'failed' ? JobPanel : PANELS[tool];
+  return (
+    <View style={[styles.panel, { height }]}>
+      <Panel />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, justifyContent: 'center' },
+});

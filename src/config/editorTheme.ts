@@ -1,0 +1,29 @@
+/** The editor's own dimensions, in points. Colours and shared sizes are in theme.ts. */
+export const editorSizes = {
+  header: 48,
+  timeline: 56,
+  toolBar: 56,
+  /** The same for every tool, so that the canvas keeps its size. */
+  toolPanel: 112,
+  filmstrip: 36,
+  timeLabel: 46,
+  playhead: 4,
+  listHeader: 52,
+  row: 52,
+  rowIcon: 36,
+  rowLabel: 92,
+  spanBar: 8,
+  selectedSpanBar: 20,
+  spanHandle: 10,
+  spanHandleHeight: 28,
+  portrait: 56,
+  portraitBadge: 22,
+  regionLabel: 22,
+  outline: 2,
+  outlineDash: 6,
+  boxHandle: 6,
+  loupe: 104,
+  /** The canvas gets the media's own height within these limits before the list gets more rows. */
+  minCanvas: 260,
+  maxCanvas: 340,
+} as const;

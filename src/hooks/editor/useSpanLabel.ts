@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+import type { Effect } from '../../types/effect';
+import { useFormatters } from '../useFormatters';
+
+/** Returns a function that formats a span, such as "0:04 – 0:20". */
+export function useSpanLabel(): (span: Pick<Effect, 'startMs' | 'endMs'>) => string {
+  const { t } = useTranslation('editor');
+  const { formatDuration } = useFormatters();
+  return ({ startMs, endMs }) =>
+    t('list.span', { start: formatDuration(startMs), end: formatDuration(endMs) });
+}
