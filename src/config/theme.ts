@@ -90,7 +90,7 @@ export const sizes = {
   logoLarge: 128,
   shutter: 76,
   statusDot: 8,
-  effectSample: 96,
+  cardAspectRatio: 0.9,
   exportPreviewSmall: 132,
   exportPreviewLarge: 220,
   dialogMaxWidth: 340,

@@ -10,6 +10,7 @@ const WIDTH_NORM_PER_STEP = (MAX_PEN_WIDTH_NORM - MIN_PEN_WIDTH_NORM) / (MAX_VAL
 interface PenWidthSliderProps {
   widthNorm: number;
   disabled?: boolean;
+  isStacked?: boolean;
   onChange(widthNorm: number): void;
   onCommit?(widthNorm: number): void;
 }
@@ -20,7 +21,7 @@ function getWidthNorm(value: number): number {
 }
 
 /** Shows the pen's width on the same 1 to 100 scale as the strength. */
-export function PenWidthSlider({ widthNorm, disabled, onChange, onCommit }: PenWidthSliderProps) {
+export function PenWidthSlider({ widthNorm, onChange, onCommit, ...props }: PenWidthSliderProps) {
   const { t } = useTranslation();
   return (
     <LabeledSlider
@@ -28,7 +29,7 @@ export function PenWidthSlider({ widthNorm, disabled, onChange, onCommit }: PenW
       value={MIN_VALUE + Math.round((widthNorm - MIN_PEN_WIDTH_NORM) / WIDTH_NORM_PER_STEP)}
       min={MIN_VALUE}
       max={MAX_VALUE}
-      disabled={disabled}
+      {...props}
       onChange={value => onChange(getWidthNorm(value))}
       onCommit={value => onCommit?.(getWidthNorm(value))}
     />

@@ -12,7 +12,7 @@ interface SegmentedControlProps<Value extends string> {
   /** Darkens the track, for use on a picture. */
   isOverlay?: boolean;
   disabled?: boolean;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function SegmentedControl<Value extends string>({

@@ -14,6 +14,7 @@ export const common = {
   styles: { mosaic: 'Mosaic', blur: 'Blur', solid: 'Solid' },
   mediaTypes: { photo: 'Photo', video: 'Video' },
   exportModes: { smart: 'Smart (recommended)', original: 'Original quality' },
+  jobTitles: { faces: 'Finding faces', target: 'Tracking', export: 'Exporting' },
   today: 'Today, {{time}}',
   yesterday: 'Yesterday',
   percent: '{{value}}%',

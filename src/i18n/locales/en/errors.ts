@@ -1,3 +1,4 @@
+import type { ToastKind } from '../../../store/slices/toastSlice';
 import type { ErrorCode } from '../../../types/errors';
 
 export const errors = {
@@ -19,4 +20,34 @@ export const errors = {
     cameraFailed: 'The camera stopped working. Try again.',
     unknown: 'Something went wrong. Try again.',
   } satisfies Record<ErrorCode, string>,
+  toastTitles: {
+    importFailed: 'Import failed',
+    cameraFailed: 'Camera problem',
+    playbackFailed: 'Playback failed',
+    saveFailed: "Your edits aren't saved yet",
+    settingsSaveFailed: "Settings weren't saved",
+    deleteFailed: 'Delete failed',
+    editFailed: "That edit wasn't applied",
+    facesFailed: 'Auto Faces failed',
+    targetFailed: 'Tracking failed',
+    exportFailed: 'Export failed',
+    shareFailed: 'Sharing failed',
+    noFacesFound: 'No faces found',
+    noNewFacesFound: 'No new faces found',
+    recordingRecovered: 'Recording recovered',
+    recordingInterrupted: 'Recording interrupted',
+    recordingLimitReached: 'Recording stopped',
+  } satisfies Record<ToastKind, string>,
+  toastBodies: {
+    noFacesFound: 'Use the Pen to cover anything that was missed.',
+    noNewFacesFound: 'Your faces are unchanged. Use the Pen to cover more.',
+    recordingRecovered: 'It was cut short, and is now among your projects.',
+    recordingInterrupted: 'Everything up to that moment is kept.',
+    recordingLimitReached: 'Videos can be up to 10 minutes long.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    body: 'Your projects are still on this phone.',
+    action: 'Back to projects',
+  },
 };

@@ -1,1 +1,50 @@
-export const exportSheet = {};
+export const exportSheet = {
+  titles: { photo: 'Export photo', video: 'Export video' },
+  export: 'Export',
+  quality: 'Quality',
+  modeDescriptions: {
+    smart: 'Small file that looks the same',
+    original: 'Same quality as the source',
+  },
+  photoFormat: 'High-quality JPEG',
+  dimensions: '{{width}} × {{height}} px',
+  estimate: '~{{size}}',
+  removeSound: 'Remove sound',
+  notes: {
+    nothingCovered: 'Nothing is covered',
+    visibleFaces_one: '{{count}} face stays visible: {{labels}}',
+    visibleFaces_other: '{{count}} faces stay visible: {{labels}}',
+    disabledEffects_one: '{{count}} effect is off: {{labels}}',
+    disabledEffects_other: '{{count}} effects are off: {{labels}}',
+    reviewMoments_one: '{{count}} moment is worth a check',
+    reviewMoments_other: '{{count}} moments are worth a check',
+    review: 'Review',
+    scaledDown: 'Scaled down to {{width}} × {{height}} px',
+    metadataRemoved: 'Location and camera details are removed',
+    diskFull: 'Not enough space. The export needs {{required}}, and {{free}} is free.',
+  },
+  uncoveredDialog: {
+    title: 'Nothing is covered',
+    body: 'Every face and detail will be visible in the export.',
+    confirm: 'Export anyway',
+  },
+  running: {
+    title: 'Exporting…',
+    hint: 'Keep Veilcut open until it finishes.',
+  },
+  stopDialog: {
+    title: 'Stop exporting?',
+    body: 'Nothing is saved to your library. Your edits are kept.',
+    confirm: 'Stop',
+    cancel: 'Continue',
+  },
+  notSaved: { title: 'Not saved to your library' },
+  saved: {
+    title: 'Saved to your library',
+    preview: 'The saved file',
+    smaller: '{{size}}, {{percent}} smaller than the original',
+    hint: 'Check it once more before you share.',
+    playbackFailed: "It can't be played here. Open it in your library.",
+    share: 'Share',
+  },
+};

@@ -1,0 +1,11 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
+
+/** Calls `listener` whenever the app moves between the foreground and the background. */
+export function useAppStateListener(listener: (status: AppStateStatus) => void): void {
+  const handleChange = useEffectEvent(listener);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', status => handleChange(status));
+    return () => subscription.remove();
+  }, []);
+}
