@@ -1,9 +1,13 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
+import { App } from './App';
 import { name as appName } from './app.json';
+import { createPhoneServices } from './src/services/native/createPhoneServices';
 
-AppRegistry.registerComponent(appName, () => App);
+// Created once for the process, so a job outlives the Android activity that started it.
+const services = createPhoneServices();
+
+function PhoneApp() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => PhoneApp);
