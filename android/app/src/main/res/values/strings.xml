@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Veilcut</string>
+    <string name="app_name" translatable="false">Veilcut</string>
 </resources>
