@@ -2,7 +2,7 @@ import type { TrackingResult } from '../../types/effect';
 import type { DetectedFace, PixelFrame } from '../../types/media';
 import { createSceneChangeDetector } from '../sceneCut';
 import { getEndBefore, getStartAfter, sortIdentities } from './identities';
-import { createShotLinker } from './shotLinker';
+import { createShotLinker, type ShotLinker } from './shotLinker';
 import type { Checkpoint } from './types';
 
 /** Turns the detections on a video's samples into one masked track for each identity. */
@@ -16,26 +16,33 @@ export interface FaceLinker {
 export function createFaceLinker(checkpoint: Checkpoint): FaceLinker {
   const sceneChangeDetector = createSceneChangeDetector();
   const resultsByShot: TrackingResult[][] = [];
-  let shotLinker = createShotLinker(0, checkpoint);
+  let shotLinker: ShotLinker | undefined;
   let previousSampleMs = 0;
 
+  async function finishShot(endMs: number): Promise<void> {
+    resultsByShot.push((await shotLinker?.finishShot(endMs)) ?? []);
+  }
+
   async function addSample(frame: PixelFrame, faces: DetectedFace[]): Promise<void> {
+    const { timestampMs } = frame;
     const sceneChange = sceneChangeDetector.detectChange(frame);
+    await checkpoint();
+    shotLinker ??= createShotLinker({ startMs: 0, firstSampleMs: timestampMs }, checkpoint);
     if (sceneChange?.type === 'cut') {
       // The frames between the two samples can belong to either shot, so both shots cover them.
-      resultsByShot.push(await shotLinker.finishShot(getEndBefore(frame.timestampMs)));
-      shotLinker = createShotLinker(getStartAfter(previousSampleMs), checkpoint);
+      await finishShot(getEndBefore(timestampMs));
+      const startMs = getStartAfter(previousSampleMs);
+      shotLinker = createShotLinker({ startMs, firstSampleMs: timestampMs }, checkpoint);
     }
     await shotLinker.addSample(frame, faces);
     if (sceneChange?.type === 'dissolve') {
-      shotLinker.splitIdentities(sceneChange.startMs, frame.timestampMs);
+      shotLinker.addDissolve(sceneChange.startMs, timestampMs);
     }
-    previousSampleMs = frame.timestampMs;
+    previousSampleMs = timestampMs;
   }
 
   async function finishClip(durationMs: number): Promise<TrackingResult[]> {
-    const endMs = Math.ceil(Math.max(durationMs, previousSampleMs));
-    resultsByShot.push(await shotLinker.finishShot(endMs));
+    await finishShot(Math.ceil(Math.max(durationMs, previousSampleMs)));
     return sortIdentities(resultsByShot.flat());
   }
 

@@ -1,10 +1,4 @@
-import {
-  FULL_FRAME,
-  getBoxCenter,
-  getIntersectionArea,
-  getIou,
-  scaleBox,
-} from '../../domain/geometry';
+import { getBoxCenter, getIou, scaleBox } from '../../domain/geometry';
 import type { NormalizedBox, NormalizedPoint } from '../../types/geometry';
 import type { DetectedFace, PixelFrame } from '../../types/media';
 import {
@@ -33,7 +27,7 @@ const PREDICTED_GROWTH_PER_SECOND = 1.5;
 /** A detector that is unsure of a face is also unsure of its outline. */
 const WEAK_DETECTION_GROWTH = 0.25;
 /** A weaker detection continues a trajectory and starts none. */
-export const MIN_STRONG_CONFIDENCE = 0.5;
+const MIN_STRONG_CONFIDENCE = 0.5;
 
 /** The position and motion of one face, advanced sample by sample in either time direction. */
 export interface Follower {
@@ -48,11 +42,14 @@ export interface Follower {
   tracker?: CorrelationTracker;
 }
 
+export function isStrong(face: DetectedFace): boolean {
+  return face.confidence >= MIN_STRONG_CONFIDENCE;
+}
+
 export function createDetectedObservation(face: DetectedFace, timestampMs: number): Observation {
   const { x, y, w, h, confidence } = face;
   const box = { x, y, w, h };
-  const extent =
-    confidence < MIN_STRONG_CONFIDENCE ? scaleBox(box, 1 + WEAK_DETECTION_GROWTH) : box;
+  const extent = isStrong(face) ? box : scaleBox(box, 1 + WEAK_DETECTION_GROWTH);
   return { timestampMs, box, source: 'detected', confidence, extent };
 }
 
@@ -92,6 +89,11 @@ export function advanceFollower(follower: Follower, observation: Observation): v
     follower.detectionCount += 1;
     follower.tracker = undefined;
   }
+}
+
+/** After a dissolve, the tracker may have learned whatever took the place of the face. */
+export function distrustTracker(follower: Follower): void {
+  follower.detectionCount = 0;
 }
 
 export function hasTimedOut({ lastMatch }: Follower, timestampMs: number): boolean {
@@ -139,8 +141,4 @@ export async function trackFace(
   const box = predictBox(follower, timestampMs);
   const extent = scaleBox(box, 1 + growth + (PREDICTED_GROWTH_PER_SECOND * unmatchedMs) / 1000);
   return { timestampMs, box, source: 'predicted', confidence: 0, extent };
-}
-
-export function isInFrame(box: NormalizedBox): boolean {
-  return getIntersectionArea(box, FULL_FRAME) > 0;
 }

@@ -1,5 +1,6 @@
-import { findNextKeyframeIndex } from '../../domain/keyframes';
-import type { Keyframe, TrackingResult } from '../../types/effect';
+import { sliceKeyframes } from '../../domain/keyframes';
+import type { TrackingResult } from '../../types/effect';
+import { createMarker } from './reviewMarkers';
 import type { IdentitySplit, Trajectory } from './trajectory';
 
 /** The first whole millisecond of a span that leaves out the frame at `timestampMs`. */
@@ -10,12 +11,6 @@ export function getStartAfter(timestampMs: number): number {
 /** The last whole millisecond of a span that leaves out the frame at `timestampMs`. */
 export function getEndBefore(timestampMs: number): number {
   return Math.floor(timestampMs) - 1;
-}
-
-/** The keyframes that decide the mask from `startMs` to `endMs`. */
-function sliceKeyframes(keyframes: Keyframe[], startMs: number, endMs: number): Keyframe[] {
-  const firstIndex = Math.max(0, findNextKeyframeIndex(keyframes, startMs) - 1);
-  return keyframes.slice(firstIndex, findNextKeyframeIndex(keyframes, endMs) + 1);
 }
 
 /** A split separates nobody unless the face was detected on both sides of it. */
@@ -35,8 +30,9 @@ export function divideIntoIdentities(trajectory: Trajectory, endMs: number): Tra
   const splits = trajectory.splits.filter(split => separatesDetections(trajectory, split));
   const crossingMarkers = splits
     .filter(split => split.isCrossing)
-    .map(split => Math.round((split.startMs + Math.min(split.endMs, endMs)) / 2))
-    .map(timeMs => ({ reason: 'ambiguousCrossing' as const, startMs: timeMs, endMs: timeMs }));
+    .map(split =>
+      createMarker('ambiguousCrossing', (split.startMs + Math.min(split.endMs, endMs)) / 2),
+    );
   const markers = [...trajectory.reviewMarkers, ...crossingMarkers].sort(
     (first, second) => first.startMs - second.startMs,
   );

@@ -1,5 +1,5 @@
 import { FACE_MARGIN_RATIO } from '../../domain/effectRules';
-import { addMargin, interpolateBox, uniteBoxes } from '../../domain/geometry';
+import { addMargin, getBoxCenter, interpolateBox, uniteBoxes } from '../../domain/geometry';
 import type { Keyframe } from '../../types/effect';
 import type { NormalizedBox } from '../../types/geometry';
 import type { Observation } from './types';
@@ -29,6 +29,13 @@ function coverMotion(boxes: NormalizedBox[]): NormalizedBox[] {
   );
 }
 
+/** One more step of the motion from `neighbor`, for the frames beyond the first or last sample. */
+function extrapolateBox(box: NormalizedBox, neighbor = box): NormalizedBox {
+  const from = getBoxCenter(neighbor);
+  const to = getBoxCenter(box);
+  return { ...box, x: box.x + to.x - from.x, y: box.y + to.y - from.y };
+}
+
 /** Fills in an edge that dips for one sample. No edge ever moves inward. */
 function smoothJitter(boxes: NormalizedBox[]): NormalizedBox[] {
   return mapNeighborhoods(boxes, (previous, box, next) =>
@@ -39,7 +46,14 @@ function smoothJitter(boxes: NormalizedBox[]): NormalizedBox[] {
 /** One keyframe for each observation. It contains the observation's extent and the face margin. */
 export function createMaskKeyframes(observations: Observation[]): Keyframe[] {
   const masks = observations.map(({ extent }) => addMargin(extent, FACE_MARGIN_RATIO));
-  return smoothJitter(coverMotion(masks)).map((mask, index) => ({
+  const sweptMasks = smoothJitter(coverMotion(masks));
+  const lastIndex = masks.length - 1;
+  sweptMasks[0] = uniteBoxes(sweptMasks[0], extrapolateBox(masks[0], masks[1]));
+  sweptMasks[lastIndex] = uniteBoxes(
+    sweptMasks[lastIndex],
+    extrapolateBox(masks[lastIndex], masks[lastIndex - 1]),
+  );
+  return sweptMasks.map((mask, index) => ({
     ...mask,
     tMs: Math.round(observations[index].timestampMs),
     confidence: observations[index].confidence,

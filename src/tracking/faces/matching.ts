@@ -1,38 +1,41 @@
-import { getBoxArea, getBoxCenter, getIou, scaleBox, uniteBoxes } from '../../domain/geometry';
+import { getIou, scaleBox } from '../../domain/geometry';
 import type { NormalizedBox } from '../../types/geometry';
+import type { PixelFrame } from '../../types/media';
 import { isSuddenChange } from './appearance';
-import { MIN_STRONG_CONFIDENCE, predictBox } from './follower';
+import { isStrong, predictBox, trackFace } from './follower';
 import type { Trajectory } from './trajectory';
-import type { Detection, Observation } from './types';
+import type { Checkpoint, Detection, Observation, Sample } from './types';
 
 export const MIN_MATCH_IOU = 0.3;
-/** At this scale, boxes of one size reach MIN_MATCH_IOU up to 1.6 face widths apart. */
-const ENLARGED_SCALE = 3;
-/** A face that moves more than this share of its size between samples can be imaged twice. */
-const MIN_GHOSTING_DISTANCE = 0.7;
-/** A second image lies within this multiple of the distance that the face moved. */
-const MAX_GHOST_DISTANCE_RATIO = 1.3;
-const MAX_GHOST_AREA_RATIO = 1.5;
+/** At this scale, boxes of one size reach MIN_MATCH_IOU up to two face widths apart. */
+const ENLARGED_SCALE = 4;
 
-export type Matches = Map<Trajectory, Detection>;
+export interface SampleMatches {
+  detections: Map<Trajectory, Detection>;
+  /** The tracker's result for each trajectory that had no detection where it was expected. */
+  estimates: Map<Trajectory, Observation>;
+  /** Pairs of trajectories that could have exchanged their faces on this sample. */
+  ambiguousPairs: [Trajectory, Trajectory][];
+}
 
 /** Returns an IoU. Below MIN_MATCH_IOU the pair is no match. */
-type ScoreMatch = (trajectory: Trajectory, detection: Detection) => number;
+type ScoreMatch = (detection: Detection) => number;
 
 /** Adds the best-scoring pairs to `matches`. Strong detections are assigned before weak ones. */
-export function assignDetections(
-  matches: Matches,
+function assignDetections(
+  matches: Map<Trajectory, Detection>,
   trajectories: Trajectory[],
   detections: Detection[],
-  scoreMatch: ScoreMatch,
+  createScorer: (trajectory: Trajectory) => ScoreMatch,
 ): void {
+  const freeDetections = detections.filter(detection => !detection.isAssigned);
   const candidates = [];
   for (const trajectory of trajectories.filter(candidate => !matches.has(candidate))) {
-    for (const detection of detections) {
-      const score = detection.isAssigned ? 0 : scoreMatch(trajectory, detection);
+    const scoreMatch = createScorer(trajectory);
+    for (const detection of freeDetections) {
+      const score = scoreMatch(detection);
       if (score >= MIN_MATCH_IOU) {
-        const priority = score + (detection.confidence >= MIN_STRONG_CONFIDENCE ? 1 : 0);
-        candidates.push({ trajectory, detection, priority });
+        candidates.push({ trajectory, detection, priority: score + (isStrong(detection) ? 1 : 0) });
       }
     }
   }
@@ -45,53 +48,82 @@ export function assignDetections(
   }
 }
 
-/** For a face that moved further than its own size. So loose a match must also look the same. */
-export function scoreEnlargedMatch(
-  { follower, appearanceModel }: Trajectory,
-  detection: Detection,
-  timestampMs: number,
-): number {
-  const getEnlargedIou = (box: NormalizedBox) =>
-    getIou(scaleBox(box, ENLARGED_SCALE), scaleBox(detection, ENLARGED_SCALE));
-  const score = Math.max(
-    getEnlargedIou(predictBox(follower, timestampMs)),
-    getEnlargedIou(follower.lastMatch.box),
-  );
-  return score < MIN_MATCH_IOU || isSuddenChange(appearanceModel, detection.appearance) ? 0 : score;
+function createOverlapScorer(box: NormalizedBox): ScoreMatch {
+  return detection => getIou(box, detection);
 }
 
-/** Between the centres, in sizes of `from`. */
-function getRelativeDistance(from: NormalizedBox, to: NormalizedBox): number {
-  const fromCenter = getBoxCenter(from);
-  const toCenter = getBoxCenter(to);
-  return Math.hypot((toCenter.x - fromCenter.x) / from.w, (toCenter.y - fromCenter.y) / from.h);
+/** For a face that moved further than its own size. So loose a match must also look the same. */
+function createEnlargedScorer(trajectory: Trajectory, timestampMs: number): ScoreMatch {
+  const { follower, appearanceModel } = trajectory;
+  const predictedBox = scaleBox(predictBox(follower, timestampMs), ENLARGED_SCALE);
+  const lastBox = scaleBox(follower.lastMatch.box, ENLARGED_SCALE);
+  return detection => {
+    const box = scaleBox(detection, ENLARGED_SCALE);
+    const score = Math.max(getIou(predictedBox, box), getIou(lastBox, box));
+    return score < MIN_MATCH_IOU || isSuddenChange(appearanceModel, detection.appearance)
+      ? 0
+      : score;
+  };
+}
+
+/** Pairs each of `trajectories` with the others whose detection it could have taken instead. */
+function findAmbiguousPairs(
+  matches: Map<Trajectory, Detection>,
+  trajectories: Trajectory[],
+  createScorer: (trajectory: Trajectory) => ScoreMatch,
+): [Trajectory, Trajectory][] {
+  const pairs: [Trajectory, Trajectory][] = [];
+  for (const rival of trajectories) {
+    const scoreMatch = createScorer(rival);
+    for (const owner of trajectories) {
+      const detection = matches.get(owner);
+      if (detection && owner !== rival && scoreMatch(detection) >= MIN_MATCH_IOU) {
+        pairs.push([owner, rival]);
+      }
+    }
+  }
+  return pairs;
 }
 
 /**
- * Frame blending and long exposures show a fast face twice. Adds such unassigned second images to
- * `observation`, so that they are covered and start no trajectory.
+ * Gives each trajectory a detection of `sample`, or else an estimate. The evidence is tried from
+ * the cheapest and most certain to the loosest, so the tracker runs only for the faces left over.
  */
-export function absorbGhosts(
-  { follower, appearanceModel }: Trajectory,
-  observation: Observation,
-  detections: Detection[],
-): void {
-  const { box } = observation;
-  const distance = getRelativeDistance(follower.lastMatch.box, box);
-  if (distance < MIN_GHOSTING_DISTANCE) {
-    return;
+export async function matchSample(
+  trajectories: Trajectory[],
+  previousFrame: PixelFrame,
+  sample: Sample,
+  checkpoint: Checkpoint,
+): Promise<SampleMatches> {
+  const { timestampMs } = sample.frame;
+  const detections = new Map<Trajectory, Detection>();
+  assignDetections(detections, trajectories, sample.detections, ({ follower }) =>
+    createOverlapScorer(predictBox(follower, timestampMs)),
+  );
+  assignDetections(detections, trajectories, sample.detections, ({ follower }) =>
+    createOverlapScorer(follower.lastMatch.box),
+  );
+
+  const estimates = new Map<Trajectory, Observation>();
+  for (const trajectory of trajectories.filter(candidate => !detections.has(candidate))) {
+    const estimate = await trackFace(trajectory.follower, previousFrame, sample, checkpoint);
+    estimates.set(trajectory, estimate);
   }
-  for (const detection of detections.filter(candidate => !candidate.isAssigned)) {
-    const areaRatio = getBoxArea(detection) / getBoxArea(box);
-    if (
-      Math.max(areaRatio, 1 / areaRatio) <= MAX_GHOST_AREA_RATIO &&
-      getRelativeDistance(box, detection) <= MAX_GHOST_DISTANCE_RATIO * distance &&
-      !isSuddenChange(appearanceModel, detection.appearance)
-    ) {
-      detection.isAssigned = true;
-      observation.extent = uniteBoxes(observation.extent, detection);
-      const center = getBoxCenter(observation.extent);
-      observation.box = { ...box, x: center.x - box.w / 2, y: center.y - box.h / 2 };
-    }
-  }
+  await checkpoint();
+  const scoreCurrentBox = (trajectory: Trajectory) =>
+    createOverlapScorer(detections.get(trajectory) ?? estimates.get(trajectory)!.box);
+  assignDetections(detections, trajectories, sample.detections, scoreCurrentBox);
+
+  const lostTrajectories = trajectories.filter(
+    trajectory => !detections.has(trajectory) && estimates.get(trajectory)?.source === 'predicted',
+  );
+  const scoreEnlargedBox = (trajectory: Trajectory) =>
+    createEnlargedScorer(trajectory, timestampMs);
+  assignDetections(detections, lostTrajectories, sample.detections, scoreEnlargedBox);
+
+  const ambiguousPairs = [
+    ...findAmbiguousPairs(detections, trajectories, scoreCurrentBox),
+    ...findAmbiguousPairs(detections, lostTrajectories, scoreEnlargedBox),
+  ];
+  return { detections, estimates, ambiguousPairs };
 }

@@ -1,25 +1,67 @@
 import type { ReviewMarker, ReviewReason } from '../../types/effect';
 import type { NormalizedBox } from '../../types/geometry';
-import type { Trajectory } from './trajectory';
 
+/** A face this close to an edge, as a share of its size, is entering or leaving the frame. */
 const EDGE_DISTANCE_RATIO = 0.25;
-const MIN_MARKED_GAP_MS = 500;
+/** Masks rarely slip this soon after or before a strong detection, so that time is not marked. */
+const TRUSTED_DURATION_MS = 500;
 
-export function createMarker(reason: ReviewReason, timestampMs: number): ReviewMarker {
-  const timeMs = Math.round(timestampMs);
-  return { reason, startMs: timeMs, endMs: timeMs };
+/** Where the mask of a trajectory starts or ends. */
+export interface TrajectoryEnd {
+  timestampMs: number;
+  /** The nearest detection or confident tracker match. */
+  matchedBox: NormalizedBox;
+  /** True at the start or the end of the clip, and at a cut. */
+  isAtShotBoundary: boolean;
 }
 
-export function isAtFrameEdge({ x, y, w, h }: NormalizedBox): boolean {
+/** An instant in the middle if `startMs` is after `endMs`. */
+export function createMarker(reason: ReviewReason, startMs: number, endMs = startMs): ReviewMarker {
+  const middleMs = (startMs + endMs) / 2;
+  return {
+    reason,
+    startMs: Math.round(Math.min(startMs, middleMs)),
+    endMs: Math.round(Math.max(endMs, middleMs)),
+  };
+}
+
+function isAtFrameEdge({ x, y, w, h }: NormalizedBox): boolean {
   return (
     Math.min(x, 1 - x - w) < EDGE_DISTANCE_RATIO * w ||
     Math.min(y, 1 - y - h) < EDGE_DISTANCE_RATIO * h
   );
 }
 
-export function markGap({ follower, reviewMarkers }: Trajectory, endMs: number): void {
-  const startMs = follower.lastDetection.timestampMs;
-  if (endMs - startMs > MIN_MARKED_GAP_MS) {
-    reviewMarkers.push(createMarker('gapBridged', (startMs + endMs) / 2));
+/** For the time between two consecutive strong detections. */
+export function getGapMarkers(startMs: number, endMs: number): ReviewMarker[] {
+  return endMs - startMs > TRUSTED_DURATION_MS
+    ? [createMarker('gapBridged', startMs + TRUSTED_DURATION_MS, endMs - TRUSTED_DURATION_MS)]
+    : [];
+}
+
+/**
+ * For the time between one end of a trajectory and the nearest strong detection. A face that begins
+ * or ends for no visible cause is marked at that end. Otherwise only a long stretch is marked.
+ */
+export function getEndMarkers(
+  reason: 'faceBegan' | 'faceEnded',
+  { timestampMs, matchedBox, isAtShotBoundary }: TrajectoryEnd,
+  strongDetectionMs: number,
+): ReviewMarker[] {
+  const offsetMs = timestampMs - strongDetectionMs;
+  const isLong = Math.abs(offsetMs) > TRUSTED_DURATION_MS;
+  const isExplained = isAtShotBoundary || isAtFrameEdge(matchedBox);
+  if (isExplained && !isLong) {
+    return [];
   }
+  const trustedMs = isLong
+    ? strongDetectionMs + Math.sign(offsetMs) * TRUSTED_DURATION_MS
+    : timestampMs;
+  return [
+    createMarker(
+      isExplained ? 'lowConfidence' : reason,
+      Math.min(trustedMs, timestampMs),
+      Math.max(trustedMs, timestampMs),
+    ),
+  ];
 }

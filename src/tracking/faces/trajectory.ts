@@ -1,10 +1,10 @@
 import type { Keyframe, ReviewMarker } from '../../types/effect';
 import { reduceKeyframes } from '../keyframeReduction';
-import { type AppearanceModel, createAppearanceModel } from './appearance';
-import { createFollower, type Follower } from './follower';
+import type { AppearanceModel } from './appearance';
+import type { Follower } from './follower';
 import { createMaskKeyframes, MASK_CONTEXT_COUNT } from './maskKeyframes';
 import { MAX_HISTORY_SAMPLE_COUNT } from './sampleHistory';
-import type { Detection, Observation } from './types';
+import type { Observation } from './types';
 
 /** Observations become keyframes in batches of this size, so a long trajectory has no long step. */
 const FLUSH_BATCH_SIZE = 60;
@@ -26,6 +26,7 @@ export interface Trajectory {
   follower: Follower;
   appearanceModel: AppearanceModel;
   firstDetectionMs: number;
+  lastStrongDetectionMs: number;
   /** Integer. The first time that the mask covers. */
   startMs: number;
   /** The latest observations, which a later detection can still revise. */
@@ -34,24 +35,6 @@ export interface Trajectory {
   keyframes: Keyframe[];
   splits: IdentitySplit[];
   reviewMarkers: ReviewMarker[];
-}
-
-export function createTrajectory(
-  detection: Detection,
-  observation: Observation,
-  earlierObservations: Observation[],
-  startMs: number,
-): Trajectory {
-  return {
-    follower: createFollower(observation),
-    appearanceModel: createAppearanceModel(detection.appearance),
-    firstDetectionMs: observation.timestampMs,
-    startMs,
-    observations: [...earlierObservations, observation],
-    keyframes: [],
-    splits: [],
-    reviewMarkers: [],
-  };
 }
 
 /** Splits must be added in order of `endMs`. */

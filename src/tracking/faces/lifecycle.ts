@@ -1,0 +1,100 @@
+import type { TrackingResult } from '../../types/effect';
+import { createAppearanceModel, isSuddenChange, updateAppearanceModel } from './appearance';
+import { followBackward } from './backwardFollowing';
+import { advanceFollower, createDetectedObservation, createFollower, isStrong } from './follower';
+import { bridgeGap } from './gapBridging';
+import { absorbGhost } from './ghosts';
+import { divideIntoIdentities } from './identities';
+import { getEndMarkers, getGapMarkers } from './reviewMarkers';
+import { addSplit, flushObservations, type Trajectory } from './trajectory';
+import type { Checkpoint, Detection, Observation, Sample } from './types';
+
+export interface ShotContext {
+  /** Integer. A face that is present on the shot's first sample is masked from this time. */
+  startMs: number;
+  firstSampleMs: number;
+  /** The history, which ends with the current sample. */
+  samples: Sample[];
+  checkpoint: Checkpoint;
+}
+
+function getCurrentSample({ samples }: ShotContext): Sample {
+  return samples[samples.length - 1];
+}
+
+/** Starts at a strong detection of the current sample, and reaches back as far as the face does. */
+export async function startTrajectory(
+  detection: Detection,
+  shot: ShotContext,
+): Promise<Trajectory> {
+  const { timestampMs } = getCurrentSample(shot).frame;
+  const observation = createDetectedObservation(detection, timestampMs);
+  detection.isAssigned = true;
+  const observations = await followBackward(observation, shot.samples, shot.checkpoint);
+  observations.push(observation);
+
+  const isAtShotBoundary = observations[0].timestampMs === shot.firstSampleMs;
+  const startMs = isAtShotBoundary ? shot.startMs : Math.floor(observations[0].timestampMs);
+  const firstMatch = observations.find(({ source }) => source !== 'predicted') ?? observation;
+  const start = { timestampMs: startMs, matchedBox: firstMatch.box, isAtShotBoundary };
+  return {
+    follower: createFollower(observation),
+    appearanceModel: createAppearanceModel(detection.appearance),
+    firstDetectionMs: timestampMs,
+    lastStrongDetectionMs: timestampMs,
+    startMs,
+    observations,
+    keyframes: [],
+    splits: [],
+    reviewMarkers: getEndMarkers('faceBegan', start, timestampMs),
+  };
+}
+
+export function addObservation(trajectory: Trajectory, observation: Observation): void {
+  advanceFollower(trajectory.follower, observation);
+  trajectory.observations.push(observation);
+}
+
+/** Continues `trajectory` with a detection of the current sample. */
+export async function addDetection(
+  trajectory: Trajectory,
+  detection: Detection,
+  shot: ShotContext,
+): Promise<void> {
+  const { follower, appearanceModel } = trajectory;
+  const sample = getCurrentSample(shot);
+  const { timestampMs } = sample.frame;
+  const observation = absorbGhost(
+    trajectory,
+    createDetectedObservation(detection, timestampMs),
+    sample,
+  );
+
+  if (isSuddenChange(appearanceModel, detection.appearance)) {
+    const startMs = follower.lastDetection.timestampMs;
+    addSplit(trajectory, { startMs, endMs: timestampMs, isCrossing: false });
+  }
+  updateAppearanceModel(appearanceModel, detection.appearance);
+
+  if (follower.latest.source !== 'detected') {
+    await bridgeGap(trajectory, observation, shot.samples, shot.checkpoint);
+  }
+  if (isStrong(detection)) {
+    trajectory.reviewMarkers.push(...getGapMarkers(trajectory.lastStrongDetectionMs, timestampMs));
+    trajectory.lastStrongDetectionMs = timestampMs;
+  }
+  addObservation(trajectory, observation);
+}
+
+/** `endMs` is an integer: the last time that the mask covers. */
+export function endTrajectory(
+  trajectory: Trajectory,
+  endMs: number,
+  isAtShotBoundary: boolean,
+): TrackingResult[] {
+  const { follower, reviewMarkers, lastStrongDetectionMs } = trajectory;
+  const end = { timestampMs: endMs, matchedBox: follower.lastMatch.box, isAtShotBoundary };
+  reviewMarkers.push(...getEndMarkers('faceEnded', end, lastStrongDetectionMs));
+  flushObservations(trajectory, 0);
+  return divideIntoIdentities(trajectory, endMs);
+}
