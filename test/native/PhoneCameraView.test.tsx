@@ -4,7 +4,7 @@ import { PhoneCameraView } from '../../src/services/native/PhoneCameraView';
 
 jest.mock('@sayem314/react-native-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('react-native-vision-camera', () => {
-  const { useMemo } = require('react');
+  const { useMemo } = jest.requireActual('react');
   return {
     Camera: jest.fn(() => null),
     getDefaultCameraDevice: jest.fn(),

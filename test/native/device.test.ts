@@ -8,7 +8,7 @@ import { createPhoneShareSheet } from '../../src/services/native/shareSheet';
 import { waitForForeground } from '../../src/services/native/waitForForeground';
 
 jest.mock('react-native', () => ({ Platform: {}, AppState: { addEventListener: jest.fn() } }));
-jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('@sayem314/react-native-keep-awake', () => ({
   activateKeepAwake: jest.fn(),

@@ -3,18 +3,17 @@ import type * as Native from 'veilcut-media-engine';
 import type { FaceDetector, SmallestFace } from '../interfaces';
 import { callEngine } from './mediaEngine';
 
-/**
- * Apple documents no limit, and this one was not measured on a device. Vision scales its input
- * down to a fixed size, so the ratio is the limit that binds. It errs high, which costs tiles and
- * not faces.
- */
+// Neither vendor documents a hard limit, and these were not measured on a device. An estimate errs
+// toward more tiles (a high ratio, a low pixel size), which costs time and not faces.
+
+/** Vision has no size setting, so both values are estimates. */
 const VISION_SMALLEST_FACE: SmallestFace = { sizeRatio: 0.05, sizePx: 24 };
 
 /**
- * The ratio is the `minFaceSize` that we set; ML Kit's default of 0.1 misses bystanders. The pixel
- * size is the one that ML Kit's guide asks for, and was not measured on a device.
+ * The ratio is the `minFaceSize` that we set; ML Kit's default of 0.1 misses bystanders. Its guide
+ * calls 100 px ideal, but declaring that would rule out tiles for the small faces of a large photo.
  */
-const ML_KIT_SMALLEST_FACE: SmallestFace = { sizeRatio: 0.02, sizePx: 100 };
+const ML_KIT_SMALLEST_FACE: SmallestFace = { sizeRatio: 0.02, sizePx: 32 };
 
 export function createPhoneFaceDetector(
   engine: Pick<Native.MediaEngine, 'detectFaces'>,
