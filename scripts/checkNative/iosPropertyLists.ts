@@ -8,7 +8,7 @@ const PRIVACY_PATH = `${APP_DIRECTORY}/PrivacyInfo.xcprivacy`;
 const ICON_FONT_DIRECTORY = 'node_modules/@react-native-vector-icons/material-design-icons/fonts';
 const LANGUAGES = ['en', 'de', 'es', 'ja', 'zh-Hans'];
 
-/** Never requested: full photo access. App Store validation needs its text, as libraries link it. */
+/** The app never asks for the last one, but App Store validation needs it: libraries link the API. */
 const USAGE_KEYS = [
   'NSCameraUsageDescription',
   'NSMicrophoneUsageDescription',
