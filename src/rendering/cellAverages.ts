@@ -1,4 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
+import { clamp } from '../domain/geometry';
 import type { PixelRect, Size } from '../types/geometry';
 import { getFullRect, intersectRects, roundRectOutward, scaleRect, toSkRect } from './pixelRects';
 import { createReplacingPaint, drawReduced, drawToImage, type PlacedImage } from './rasterImages';
@@ -81,10 +82,8 @@ export function averageCells(
 ): PlacedImage {
   const { FilterMode, MipmapMode } = scope.skia;
   const range = getCellRange(grid, area);
-  let sampleCount = 1;
-  while (sampleCount < Math.min(maxSampleCount, grid.cell.width)) {
-    sampleCount *= 2;
-  }
+  const nearestPowerOfTwo = 2 ** Math.round(Math.log2(grid.cell.width));
+  let sampleCount = clamp(nearestPowerOfTwo, 1, maxSampleCount);
   let image = sampleCells(scope, original, grid, range, sampleCount);
 
   const paint = createReplacingPaint(scope);

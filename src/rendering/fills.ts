@@ -27,9 +27,14 @@ const BLUR_RADIUS_IN_SIGMAS = 3;
  */
 const REDUCED_SIGMA = 2.5;
 
+/** The cells divide the frame evenly. A thin cell at its edge would get the weight of a whole one. */
 function getBlurGrid(sigma: number, frameSize: Size): CellGrid {
   const reduction = Math.max(1, sigma / REDUCED_SIGMA);
-  return { frameSize, cell: { width: reduction, height: reduction } };
+  const fitCell = (side: number) => side / Math.ceil(side / reduction);
+  return {
+    frameSize,
+    cell: { width: fitCell(frameSize.width), height: fitCell(frameSize.height) },
+  };
 }
 
 function getBlurArea(sigma: number, area: PixelRect): PixelRect {
@@ -57,8 +62,8 @@ function createBlurShader(
   const { Skia, TileMode } = scope.skia;
   const grid = getBlurGrid(sigma, source.frameSize);
   const reduced = averageCells(scope, source, grid, getBlurArea(sigma, area), BLUR_SAMPLE_COUNT);
-  const reducedSigma = sigma / grid.cell.width;
-  const filter = Skia.ImageFilter.MakeBlur(reducedSigma, reducedSigma, TileMode.Clamp);
+  const { cell } = grid;
+  const filter = Skia.ImageFilter.MakeBlur(sigma / cell.width, sigma / cell.height, TileMode.Clamp);
   const paint = createReplacingPaint(scope);
   paint.setImageFilter(scope.retainObject(filter, 'ImageFilter.MakeBlur'));
   const size = { width: reduced.image.width(), height: reduced.image.height() };

@@ -72,10 +72,10 @@ function getPointBounds(points: NormalizedPoint[], { width, height }: Size): Pix
   let maxY = -Infinity;
   for (let index = 0; index < points.length; index += 1) {
     const { x, y } = points[index];
-    minX = x < minX ? x : minX;
-    minY = y < minY ? y : minY;
-    maxX = x > maxX ? x : maxX;
-    maxY = y > maxY ? y : maxY;
+    minX = Math.min(minX, x);
+    minY = Math.min(minY, y);
+    maxX = Math.max(maxX, x);
+    maxY = Math.max(maxY, y);
   }
   return {
     left: minX * width,

@@ -61,10 +61,12 @@ function completeVideo(video: GeneratedVideo): Video {
 }
 
 function fillPixels(target: Uint8Array, size: Size, media: GeneratedPhoto, timestampMs: number) {
+  // Jest's sandbox makes every lookup of a global slow.
+  const { floor } = Math;
   for (let y = 0, offset = 0; y < size.height; y += 1) {
-    const sourceY = Math.floor(((y + 0.5) * media.height) / size.height);
+    const sourceY = floor(((y + 0.5) * media.height) / size.height);
     for (let x = 0; x < size.width; x += 1, offset += 4) {
-      const sourceX = Math.floor(((x + 0.5) * media.width) / size.width);
+      const sourceX = floor(((x + 0.5) * media.width) / size.width);
       const color = media.getPixel?.(sourceX, sourceY, timestampMs) ?? GREY;
       target[offset] = color[0];
       target[offset + 1] = color[1];

@@ -1,4 +1,12 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import {
+  closeSync,
+  existsSync,
+  mkdtempSync,
+  openSync,
+  readFileSync,
+  readSync,
+  rmSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { AppError } from '../../../src/domain/errors';
@@ -7,6 +15,9 @@ import type { PhotoMetadata, PixelFrame } from '../../../src/types/media';
 import { getClockwiseRotation, runDecodingTool } from './tools';
 
 const HEIF_SIGNATURE = /^....ftyp(heic|heix|mif1|avif)/s;
+/** JPEG, PNG, GIF, WebP, BMP and TIFF. */
+const IMAGE_SIGNATURE = /^(\xff\xd8|\x89PNG|GIF8|RIFF....WEBP|BM|II\*|MM.\*)/s;
+const SIGNATURE_BYTE_COUNT = 12;
 const IMAGE_FORMATS = 'jpeg_pipe,png_pipe,apng,webp_pipe,bmp_pipe,tiff_pipe,gif,gif_pipe';
 /** Through a pipe, FFmpeg sees no extension to trust and no `%` to expand. */
 const INPUT_ARGUMENTS = ['-v', 'error', '-format_whitelist', IMAGE_FORMATS, '-i', 'pipe:0'];
@@ -23,9 +34,27 @@ function convertHeif(path: string): Buffer {
   }
 }
 
+function readSignature(path: string): string {
+  const signature = Buffer.alloc(SIGNATURE_BYTE_COUNT);
+  const descriptor = openSync(path, 'r');
+  try {
+    readSync(descriptor, signature);
+  } finally {
+    closeSync(descriptor);
+  }
+  return signature.toString('latin1');
+}
+
+export function isPhotoFile(path: string): boolean {
+  const signature = readSignature(path);
+  return IMAGE_SIGNATURE.test(signature) || HEIF_SIGNATURE.test(signature);
+}
+
 function readImage(path: string): Buffer {
-  const bytes = readFileSync(path);
-  return HEIF_SIGNATURE.test(bytes.toString('latin1', 0, 12)) ? convertHeif(path) : bytes;
+  if (!existsSync(path) || !isPhotoFile(path)) {
+    throw new AppError('unsupportedFile', `${path} is not a photo in a known format`);
+  }
+  return HEIF_SIGNATURE.test(readSignature(path)) ? convertHeif(path) : readFileSync(path);
 }
 
 function probeImage(path: string, image: Buffer): PhotoMetadata {

@@ -8,7 +8,10 @@ export type ExportFileSystem = Pick<
   'exists' | 'deletePath' | 'getByteCount' | 'getFreeByteCount' | 'writeBase64'
 >;
 
-export interface ExportServices extends Pick<PlatformServices, 'skia' | 'mediaEngine'> {
+export interface ExportServices extends Pick<
+  PlatformServices,
+  'skia' | 'mediaEngine' | 'yieldToEventLoop'
+> {
   fileSystem: ExportFileSystem;
 }
 

@@ -51,6 +51,9 @@ async function renderPhoto(
       job.onProgress(DECODED_PROGRESS + share * (MASKED_PROGRESS - DECODED_PROGRESS)),
   });
   job.onProgress(MASKED_PROGRESS);
+  // Skia encodes in one call, so this is the last chance to show progress and to cancel early.
+  await services.yieldToEventLoop();
+  throwIfAborted(job.signal);
   return encodeFrameAsJpeg(services.skia, frame, PHOTO_JPEG_QUALITY);
 }
 

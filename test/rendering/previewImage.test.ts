@@ -1,0 +1,95 @@
+import { renderMaskedImage } from '../../src/rendering/previewImage';
+import { encodeThumbnail } from '../../src/rendering/thumbnail';
+import { generateFrame } from '../fakes/generatedMediaEngine';
+import { getTestSkia } from '../support/skia';
+import {
+  copyFrame,
+  createBoxMask,
+  createReader,
+  createTexturedFrame,
+  getMaxError,
+  isInside,
+} from './reference';
+import { convertToFrame, decodeJpeg, renderCopy } from './renderHelpers';
+
+const skia = getTestSkia();
+const isAnyPixel = () => true;
+
+describe('renderMaskedImage', () => {
+  const frame = createTexturedFrame(320, 192);
+  const masks = [
+    createBoxMask(frame, [20, 20, 150, 120], 'mosaic'),
+    createBoxMask(frame, [140, 60, 300, 170], 'blur'),
+  ];
+
+  test('shows the frame itself without masks', () => {
+    const preview = convertToFrame(renderMaskedImage(skia, frame, frame, []));
+    expect(getMaxError(preview, createReader(frame), isAnyPixel)).toBe(0);
+  });
+
+  test('shows what an export of the same frame holds', () => {
+    const preview = convertToFrame(renderMaskedImage(skia, frame, frame, masks));
+    expect(
+      getMaxError(preview, createReader(renderCopy(frame, masks)), isAnyPixel),
+    ).toBeLessThanOrEqual(1);
+  });
+
+  test('leaves the frame unchanged', () => {
+    const input = copyFrame(frame);
+    renderMaskedImage(skia, input, frame, masks).dispose();
+    expect(getMaxError(input, createReader(frame), isAnyPixel)).toBe(0);
+  });
+
+  test.each([
+    ['mosaic', 60],
+    ['mosaic', 1],
+    ['blur', 60],
+  ])('scales %s at strength %i from source pixels to a reduced frame', (style, strength) => {
+    const media = {
+      width: 800,
+      height: 600,
+      getPixel: (x, y) => Array(3).fill(128 + 120 * Math.sin(x / 25) * Math.cos(y / 30)),
+    };
+    const source = generateFrame(media);
+    const mask = createBoxMask(source, [200, 150, 600, 450], style, strength);
+    const readExport = createReader(renderCopy(source, [mask]));
+
+    const reduced = generateFrame(media, { width: 400, height: 300 });
+    const preview = convertToFrame(renderMaskedImage(skia, reduced, source, [mask]));
+
+    const readReducedExport = (x, y, channel) => readExport(2 * x, 2 * y, channel);
+    expect(
+      getMaxError(preview, readReducedExport, isInside([100, 75, 300, 225])),
+    ).toBeLessThanOrEqual(7);
+  });
+});
+
+describe('encodeThumbnail', () => {
+  const frame = generateFrame({
+    width: 400,
+    height: 200,
+    getPixel: x => (x < 200 ? [20, 20, 20] : [220, 220, 220]),
+  });
+
+  test('scales the frame down to maxLongSide', () => {
+    expect(decodeJpeg(encodeThumbnail(skia, frame, { maxLongSide: 100 }))).toMatchObject({
+      width: 100,
+      height: 50,
+    });
+  });
+
+  test('shows only the part of the crop that lies within the frame', () => {
+    const crop = { x: 0.75, y: 0.5, w: 0.5, h: 0.25 };
+    const thumbnail = decodeJpeg(encodeThumbnail(skia, frame, { crop, maxLongSide: 500 }));
+    expect(thumbnail).toMatchObject({ width: 100, height: 50 });
+    expect(getMaxError(thumbnail, () => 220, isAnyPixel)).toBeLessThanOrEqual(2);
+  });
+
+  test('gives one pixel for a crop that has left the frame', () => {
+    const crop = { x: 1.5, y: -1, w: 0.2, h: 0.2 };
+    expect(decodeJpeg(encodeThumbnail(skia, frame, { crop, maxLongSide: 50 }))).toMatchObject({
+      width: 1,
+      height: 1,
+    });
+  });
+});
