@@ -4,7 +4,10 @@ export interface DirectoryEntry {
   byteCount: number;
 }
 
-/** Paths are absolute file paths. A failed write rejects with `diskFull` or `writeFailed`. */
+/**
+ * Paths are absolute file paths, and text is ASCII. A failed write rejects with `diskFull` or
+ * `writeFailed`.
+ */
 export interface FileSystem {
   /** Holds the projects. Excluded from backups. It may not exist yet. */
   privateDirectory: string;
