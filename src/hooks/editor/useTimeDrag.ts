@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { usePanGesture } from 'react-native-gesture-handler';
-import { motion, spacing } from '../../config/theme';
 import { clamp } from '../../domain/geometry';
 import { useEditorSession } from './useEditorSession';
 
@@ -11,8 +10,10 @@ const FINE_DRAG_RATE = 0.1;
 
 interface TimeDragOptions {
   testID: string;
-  /** True inside a list, where a drag must be horizontal before it starts. */
-  allowsScrolling: boolean;
+  /** Points of horizontal travel that start the drag. In a list, a vertical drag must scroll. */
+  startDistance: number;
+  /** Points past each end of the bar at which a touch still counts. */
+  reach: number;
   /** Receives the time under the finger, and returns the time that the drag starts from. */
   onStart(touchedMs: number): number;
   onChange(positionMs: number): void;
@@ -34,12 +35,8 @@ export function useTimeDrag(options: TimeDragOptions) {
   const gesture = usePanGesture({
     testID: options.testID,
     runOnJS: true,
-    ...(options.allowsScrolling
-      ? {
-          activeOffsetX: [-motion.dragThreshold, motion.dragThreshold],
-          hitSlop: { horizontal: spacing.md },
-        }
-      : { minDistance: 0 }),
+    activeOffsetX: [-options.startDistance, options.startDistance],
+    hitSlop: { horizontal: options.reach },
     onBegin: event => startDrag(event.x),
     onUpdate: event => {
       const rate = Math.abs(event.translationY) > FINE_DRAG_DISTANCE ? FINE_DRAG_RATE : 1;

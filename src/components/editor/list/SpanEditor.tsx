@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { editorSizes } from '../../../config/editorTheme';
-import { colors, spacing } from '../../../config/theme';
+import { colors, motion, spacing } from '../../../config/theme';
 import { useEditorSession } from '../../../hooks/editor/useEditorSession';
 import { useEffectLabel } from '../../../hooks/editor/useEffectLabel';
 import { useTimeDrag } from '../../../hooks/editor/useTimeDrag';
@@ -32,7 +32,8 @@ export function SpanEditor({ effect, draft: { span, previewEdge, commitEdge } }:
 
   const { gesture, handleLayout } = useTimeDrag({
     testID: 'span',
-    allowsScrolling: true,
+    startDistance: motion.dragThreshold,
+    reach: spacing.md,
     onStart: touchedMs => {
       draggedEdge.current = touchedMs < (span.startMs + span.endMs) / 2 ? 'startMs' : 'endMs';
       return span[draggedEdge.current];

@@ -19,7 +19,8 @@ export function Scrubber() {
 
   const { gesture, handleLayout } = useTimeDrag({
     testID: 'scrubber',
-    allowsScrolling: false,
+    startDistance: 0,
+    reach: 0,
     onStart: touchedMs => {
       seekTo(touchedMs);
       return touchedMs;
