@@ -1,20 +1,42 @@
-import { clamp, FULL_FRAME, getBoxArea, getIntersectionArea } from '../../domain/geometry';
+import { clamp } from '../../domain/geometry';
 import type { NormalizedBox } from '../../types/geometry';
 import type { PixelFrame } from '../../types/media';
-import { createLocator } from './locator';
+import { createBoxAligner } from './boxAligner';
+import { createLocator, type Match } from './locator';
+import { getConfidence, getMatchQuality, getVisibleRatio, MIN_VISIBLE_RATIO } from './matchQuality';
+import { createMotion, extrapolateMotion, predictBox, updateMotion } from './motionModel';
+import { computeRamp } from './ramp';
+import { createWideSearch } from './wideSearch';
 
 /** Below this confidence the object counts as not seen. */
 export const MIN_CONFIDENCE = 0.4;
-const LEARNING_RATE = 0.025;
-const FULL_CONFIDENCE_PEAK = 0.45;
+/** Finding the object again takes more than keeping it, because the search has many chances to err. */
+const MIN_RECOVERY_CONFIDENCE = 0.5;
+/** Below this confidence, the object may be elsewhere. */
+const WIDE_SEARCH_CONFIDENCE = 0.6;
+/** How many times higher a distant match must peak to replace the nearby one. */
+const DISTANT_PEAK_FACTOR = 1.3;
+/** Beyond this offset the taper weakens and biases a match, so it is measured again from there. */
 const MAX_CENTERED_OFFSET_RATIO = 0.08;
-const MIN_VISIBLE_RATIO = 0.1;
+
+/** Confidences between which learning goes from none to full, so an occluder is learnt slowly. */
+const MIN_LEARNING_CONFIDENCE = 0.3;
+const FULL_LEARNING_CONFIDENCE = 0.7;
+/** Learning rates are per frame at 30 fps. Denser frames each count less. */
+const REFERENCE_INTERVAL_MS = 1000 / 30;
+/** Motion is not extrapolated further: a screen recording can hold one frame for seconds. */
+const MAX_INTERVAL_MS = 200;
+
+const INITIAL_USUAL_QUALITY = 0.6;
+const USUAL_QUALITY_LEARNING_RATE = 0.05;
 
 export interface TrackerEstimate {
   /** The object, without a margin. Below MIN_CONFIDENCE it is a prediction. */
   box: NormalizedBox;
-  /** 0 to 1. */
+  /** 0 to 1: whether the object is seen. */
   confidence: number;
+  /** 0 to 1: how exactly `box` fits. An object that turns or deforms is seen, but fits loosely. */
+  quality: number;
   hasLeftFrame: boolean;
 }
 
@@ -23,25 +45,94 @@ export interface CorrelationTracker {
   trackFrame(frame: PixelFrame): TrackerEstimate;
 }
 
+export interface TrackerOptions {
+  /** Looks for a missing object several boxes away. Among faces, that could find another person. */
+  hasWideSearch?: boolean;
+}
+
+interface Candidate {
+  match: Match;
+  box: NormalizedBox;
+  quality: number;
+  confidence: number;
+  /** False if the object was missing on the previous frame, or has jumped. */
+  isContinuous: boolean;
+}
+
+/**
+ * Each frame: predict the box from its motion, locate it with a correlation filter and colour, align
+ * its size by its edges, rate the result, and learn from it only if the object is seen.
+ */
 export function createCorrelationTracker(
   firstFrame: PixelFrame,
   firstBox: NormalizedBox,
+  { hasWideSearch = false }: TrackerOptions = {},
 ): CorrelationTracker {
   const locator = createLocator(firstFrame, firstBox);
-  let box = firstBox;
+  const aligner = createBoxAligner(firstFrame, firstBox);
+  const wideSearch = hasWideSearch ? createWideSearch(firstFrame, firstBox) : undefined;
+  let motion = createMotion(firstBox);
+  let previousTimestampMs = firstFrame.timestampMs;
+  let usualQuality = INITIAL_USUAL_QUALITY;
+  let wasSeen = true;
+
+  function rateMatch(frame: PixelFrame, match: Match, isContinuous: boolean): Candidate {
+    const alignment = aligner.alignBox(frame, match.box, match.peak);
+    const quality = getMatchQuality(match, alignment);
+    let confidence = getConfidence(quality, usualQuality);
+    if (!isContinuous && confidence < MIN_RECOVERY_CONFIDENCE) {
+      confidence *= MIN_CONFIDENCE / MIN_RECOVERY_CONFIDENCE;
+    }
+    return { match, box: alignment.box, quality, confidence, isContinuous };
+  }
+
+  function searchNearby(frame: PixelFrame, expectedBox: NormalizedBox): Candidate {
+    const match = locator.findMatch(frame, expectedBox);
+    const needsCentering = wasSeen && match.offsetRatio > MAX_CENTERED_OFFSET_RATIO;
+    return rateMatch(frame, needsCentering ? locator.findMatch(frame, match.box) : match, wasSeen);
+  }
+
+  function findCandidate(frame: PixelFrame, expectedBox: NormalizedBox): Candidate {
+    const nearby = searchNearby(frame, expectedBox);
+    const proposedBox =
+      nearby.confidence < WIDE_SEARCH_CONFIDENCE && wideSearch?.proposeBox(frame, expectedBox);
+    if (!proposedBox) {
+      return nearby;
+    }
+    const match = locator.findMatch(frame, proposedBox, nearby.match);
+    if (match.peak < nearby.match.peak * DISTANT_PEAK_FACTOR) {
+      return nearby;
+    }
+    const distant = rateMatch(frame, match, false);
+    return distant.confidence > nearby.confidence ? distant : nearby;
+  }
+
+  function learnAppearance(frame: PixelFrame, candidate: Candidate, elapsedMs: number): void {
+    const { match, box, quality, confidence } = candidate;
+    const weight =
+      computeRamp(confidence, MIN_LEARNING_CONFIDENCE, FULL_LEARNING_CONFIDENCE) *
+      computeRamp(elapsedMs, 0, REFERENCE_INTERVAL_MS);
+    usualQuality += USUAL_QUALITY_LEARNING_RATE * weight * (quality - usualQuality);
+    locator.learnAppearance(match, box, weight);
+    aligner.learnAppearance(frame, box, weight);
+    wideSearch?.learnAppearance(frame, box, weight);
+  }
 
   function trackFrame(frame: PixelFrame): TrackerEstimate {
-    let match = locator.findMatch(frame, box);
-    if (match.offsetRatio > MAX_CENTERED_OFFSET_RATIO) {
-      match = locator.findMatch(frame, match.box);
+    const elapsedMs = clamp(Math.abs(frame.timestampMs - previousTimestampMs), 1, MAX_INTERVAL_MS);
+    previousTimestampMs = frame.timestampMs;
+
+    const candidate = findCandidate(frame, predictBox(motion, elapsedMs));
+    const { box, confidence, quality, isContinuous } = candidate;
+    wasSeen = confidence >= MIN_CONFIDENCE;
+    if (wasSeen) {
+      motion = isContinuous ? updateMotion(motion, box, elapsedMs) : createMotion(box);
+      learnAppearance(frame, candidate, elapsedMs);
+    } else {
+      motion = extrapolateMotion(motion, elapsedMs);
     }
-    const confidence = clamp(match.peak / FULL_CONFIDENCE_PEAK, 0, 1);
-    if (confidence >= MIN_CONFIDENCE) {
-      box = match.box;
-      locator.learnAppearance(match.patch, box, LEARNING_RATE);
-    }
-    const hasLeftFrame = getIntersectionArea(box, FULL_FRAME) < MIN_VISIBLE_RATIO * getBoxArea(box);
-    return { box, confidence, hasLeftFrame };
+    const hasLeftFrame = getVisibleRatio(motion.box) < MIN_VISIBLE_RATIO;
+    return { box: motion.box, confidence, quality, hasLeftFrame };
   }
 
   return { trackFrame };

@@ -1,3 +1,4 @@
+import { clamp } from '../../domain/geometry';
 import type { NormalizedBox, Size } from '../../types/geometry';
 import type { PixelFrame } from '../../types/media';
 import { classifyColors, createColorModel, getColorScore, trainColorModel } from './colorModel';
@@ -17,11 +18,17 @@ const CONTEXT_RATIO = 1.5;
 const COLOR_WEIGHT = 0.3;
 /** Colour only chooses between cells whose response reaches this share of the highest. */
 const MIN_CANDIDATE_RATIO = 0.5;
+/** Colour is scored on this share of the box's sides, because its corners are often background. */
+const COLOR_BOX_SCALE = 0.8;
+/** Share of the models that one frame replaces: a memory of about 40 frames. */
+const LEARNING_RATE = 0.025;
 
 export interface Match {
   box: NormalizedBox;
   /** Height of the filter's response at `box`. */
   peak: number;
+  /** 0 to 1: how much the colours in `box` belong to the object and not its surroundings. */
+  colorScore: number;
   /** Distance from the expected position, as a share of the searched region. */
   offsetRatio: number;
   patch: SearchPatch;
@@ -31,13 +38,24 @@ export interface Match {
 export interface Locator {
   /** Searches around `expectedBox`. Leaves the patch of `keptMatch` intact, and no other. */
   findMatch(frame: PixelFrame, expectedBox: NormalizedBox, keptMatch?: Match): Match;
-  learnAppearance(patch: SearchPatch, box: NormalizedBox, learningRate: number): void;
+  /** `box` is the final position in the frame of `match`. `weight`, 0 to 1, scales the rate. */
+  learnAppearance(match: Match, box: NormalizedBox, weight: number): void;
 }
 
 /** Position, -0.5 to 0.5, of the vertex of the parabola through three neighbouring values. */
 function getVertexOffset(before: number, center: number, after: number): number {
   const curvature = 2 * center - before - after;
-  return curvature > 0 ? Math.max(-0.5, Math.min(0.5, (after - before) / (2 * curvature))) : 0;
+  return curvature > 0 ? clamp((after - before) / (2 * curvature), -0.5, 0.5) : 0;
+}
+
+function getMaximum(values: Float32Array): number {
+  let maximum = 0;
+  for (let index = 0, { length } = values; index < length; index++) {
+    if (values[index] > maximum) {
+      maximum = values[index];
+    }
+  }
+  return maximum;
 }
 
 function getRegionScale(box: NormalizedBox, frameSize: Size): Size {
@@ -59,34 +77,32 @@ export function createLocator(firstFrame: PixelFrame, firstBox: NormalizedBox): 
     return { x: box.x + (box.w - w) / 2, y: box.y + (box.h - h) / 2, w, h };
   }
 
-  function findBestCell(response: Float32Array, patch: SearchPatch, box: NormalizedBox): number {
+  function findBestCell(response: Float32Array, patch: SearchPatch, box: NormalizedBox) {
     const { width, height } = getCellRect(patch, box);
-    const columnRadius = Math.floor(width / 2);
-    const rowRadius = Math.floor(height / 2);
-    const minResponse = Math.max(...response) * MIN_CANDIDATE_RATIO;
+    const columnRadius = Math.floor((width * COLOR_BOX_SCALE) / 2);
+    const rowRadius = Math.floor((height * COLOR_BOX_SCALE) / 2);
+    const minResponse = getMaximum(response) * MIN_CANDIDATE_RATIO;
     classifyColors(colorModel, patch);
-    let bestCell = (CELL_COUNT + GRID_SIDE) / 2;
-    let bestScore = 0;
+    let best = { cell: (CELL_COUNT + GRID_SIDE) / 2, score: 0, colorScore: 0 };
     for (let cell = GRID_SIDE; cell < CELL_COUNT - GRID_SIDE; cell++) {
       if (response[cell] > minResponse) {
         const column = cell % GRID_SIDE;
         const row = (cell - column) / GRID_SIDE;
         const colorScore = getColorScore(colorModel, column, row, columnRadius, rowRadius);
         const score = (1 - COLOR_WEIGHT) * response[cell] + COLOR_WEIGHT * colorScore;
-        if (score > bestScore) {
-          bestScore = score;
-          bestCell = cell;
+        if (score > best.score) {
+          best = { cell, score, colorScore };
         }
       }
     }
-    return bestCell;
+    return best;
   }
 
   function findMatch(frame: PixelFrame, expectedBox: NormalizedBox, keptMatch?: Match): Match {
     const patch = keptMatch?.patch === patches[0] ? patches[1] : patches[0];
     extractPatch(patch, frame, getRegion(expectedBox));
     const response = computeFilterResponse(filter, patch);
-    const cell = findBestCell(response, patch, expectedBox);
+    const { cell, colorScore } = findBestCell(response, patch, expectedBox);
     const peak = response[cell];
     const column =
       (cell % GRID_SIDE) + getVertexOffset(response[cell - 1], peak, response[cell + 1]);
@@ -100,15 +116,18 @@ export function createLocator(firstFrame: PixelFrame, firstBox: NormalizedBox): 
       x: expectedBox.x + offsetX * patch.region.w,
       y: expectedBox.y + offsetY * patch.region.h,
     };
-    return { box, peak, offsetRatio: Math.hypot(offsetX, offsetY), patch };
+    return { box, peak, colorScore, offsetRatio: Math.hypot(offsetX, offsetY), patch };
   }
 
-  function learnAppearance(patch: SearchPatch, box: NormalizedBox, learningRate: number): void {
+  function trainModels(patch: SearchPatch, box: NormalizedBox, learningRate: number): void {
     trainFilter(filter, patch, box, learningRate);
     trainColorModel(colorModel, patch, box, learningRate);
   }
 
   extractPatch(patches[0], firstFrame, getRegion(firstBox));
-  learnAppearance(patches[0], firstBox, 1);
-  return { findMatch, learnAppearance };
+  trainModels(patches[0], firstBox, 1);
+  return {
+    findMatch,
+    learnAppearance: ({ patch }, box, weight) => trainModels(patch, box, LEARNING_RATE * weight),
+  };
 }

@@ -8,6 +8,11 @@ export const GREEN_OFFSET = 1;
 export const BLUE_OFFSET = 2;
 const BYTES_PER_PIXEL = 4;
 
+export interface IndexRange {
+  start: number;
+  end: number;
+}
+
 /** For each sample along one axis: the byte offsets of two pixels, and the second one's weight. */
 interface AxisTaps {
   firstOffsets: Int32Array;
@@ -92,13 +97,9 @@ export function samplePlane(
   }
 }
 
-/** Whether sample `index` of `sampleCount`, spread over `start` to `start + length`, is in frame. */
-export function isSampleInFrame(
-  start: number,
-  length: number,
-  index: number,
-  sampleCount: number,
-): boolean {
-  const position = start + (length * (index + 0.5)) / sampleCount;
-  return position >= 0 && position <= 1;
+/** Of `sampleCount` samples from `start` over `length`, the indices in the frame; `end` is exclusive. */
+export function getVisibleRange(start: number, length: number, sampleCount: number): IndexRange {
+  const getIndex = (position: number) =>
+    clamp(Math.round(((position - start) / length) * sampleCount), 0, sampleCount);
+  return { start: getIndex(0), end: getIndex(1) };
 }

@@ -5,8 +5,8 @@ import { type ComplexSignal, computeFft, createSignal } from './fft';
 import {
   BLUE_OFFSET,
   createPlane,
+  getVisibleRange,
   GREEN_OFFSET,
-  isSampleInFrame,
   type Plane,
   RED_OFFSET,
   samplePlane,
@@ -65,13 +65,13 @@ export function createSearchPatch(): SearchPatch {
 }
 
 function computeTaper({ region, taper }: SearchPatch): void {
-  const columnWeights = HANN_WINDOW.map((weight, column) =>
-    isSampleInFrame(region.x, region.w, column, GRID_SIDE) ? weight : 0,
-  );
-  for (let row = 0, cell = 0; row < GRID_SIDE; row++) {
-    const rowWeight = isSampleInFrame(region.y, region.h, row, GRID_SIDE) ? HANN_WINDOW[row] : 0;
-    for (let column = 0; column < GRID_SIDE; column++, cell++) {
-      taper[cell] = rowWeight * columnWeights[column];
+  const columns = getVisibleRange(region.x, region.w, GRID_SIDE);
+  const rows = getVisibleRange(region.y, region.h, GRID_SIDE);
+  taper.fill(0);
+  for (let row = rows.start; row < rows.end; row++) {
+    const rowWeight = HANN_WINDOW[row];
+    for (let column = columns.start, { end } = columns; column < end; column++) {
+      taper[row * GRID_SIDE + column] = rowWeight * HANN_WINDOW[column];
     }
   }
 }
