@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_STRENGTH, MIN_STRENGTH } from '../config/limits';
 import type { EffectSet, Keyframe } from '../types/effect';
 import type { NormalizedPoint } from '../types/geometry';

@@ -15,9 +15,10 @@ const SLICE_LENGTH = 100;
 const MAX_CHUNK_LENGTH = 256 * 1024;
 const MAX_SERIALIZED_LENGTH_PER_CHUNK = 12 * 1024;
 
-interface Fragment {
-  text: string;
-  isCached: boolean;
+interface ChunkBuffer {
+  appendText(text: string, isCached: boolean): void;
+  isFull(): boolean;
+  takeChunk(): string;
 }
 
 export interface ProjectFileSerializer {
@@ -52,22 +53,25 @@ function serializeTrack(track: Track): Iterable<string> {
   return serializeWithArray(fields, 'keyframes', keyframes);
 }
 
-function* joinIntoChunks(fragments: Iterable<Fragment>): Iterable<string> {
+function createChunkBuffer(): ChunkBuffer {
   let texts: string[] = [];
   let length = 0;
   let serializedLength = 0;
-  for (const { text, isCached } of fragments) {
-    if (length >= MAX_CHUNK_LENGTH || serializedLength >= MAX_SERIALIZED_LENGTH_PER_CHUNK) {
-      yield texts.join('');
+  return {
+    appendText(text, isCached) {
+      texts.push(text);
+      length += text.length;
+      serializedLength += isCached ? 0 : text.length;
+    },
+    isFull: () => length >= MAX_CHUNK_LENGTH || serializedLength >= MAX_SERIALIZED_LENGTH_PER_CHUNK,
+    takeChunk() {
+      const chunk = texts.join('');
       texts = [];
       length = 0;
       serializedLength = 0;
-    }
-    texts.push(text);
-    length += text.length;
-    serializedLength += isCached ? 0 : text.length;
-  }
-  yield texts.join('');
+      return chunk;
+    },
+  };
 }
 
 /** Effects, strokes and tracks are immutable, so each is validated and serialized only once. */
@@ -75,33 +79,40 @@ export function createProjectFileSerializer(): ProjectFileSerializer {
   const textsByItem = new WeakMap<object, string[]>();
 
   function* serializeList<Item extends object>(
+    buffer: ChunkBuffer,
     key: string,
     items: Item[],
     serializeItem: (item: Item) => Iterable<string>,
-  ): Iterable<Fragment> {
-    yield { text: `,\n"${key}":[`, isCached: true };
-    for (const [index, item] of items.entries()) {
-      yield { text: index === 0 ? '\n' : ',\n', isCached: true };
-      const cachedTexts = textsByItem.get(item);
+  ): Iterable<string> {
+    buffer.appendText(`,\n"${key}":[`, true);
+    for (let index = 0; index < items.length; index += 1) {
+      buffer.appendText(index === 0 ? '\n' : ',\n', true);
+      const cachedTexts = textsByItem.get(items[index]);
       const texts: string[] = [];
-      for (const text of cachedTexts ?? serializeItem(item)) {
+      for (const text of cachedTexts ?? serializeItem(items[index])) {
         texts.push(text);
-        yield { text, isCached: cachedTexts !== undefined };
+        buffer.appendText(text, cachedTexts !== undefined);
+        if (buffer.isFull()) {
+          yield buffer.takeChunk();
+        }
       }
-      textsByItem.set(item, texts);
+      if (!cachedTexts) {
+        textsByItem.set(items[index], texts);
+      }
     }
-    yield { text: ']', isCached: true };
+    buffer.appendText(']', true);
   }
 
-  function* serializeFile({ project, effectSet, pendingJob }: ProjectFile): Iterable<Fragment> {
+  function* serializeProjectFile({ project, effectSet, pendingJob }: ProjectFile) {
     checkEffectReferences(effectSet);
     const header = headerSchema.parse({ formatVersion: FORMAT_VERSION, project, pendingJob });
-    yield { text: JSON.stringify(header).slice(0, -1), isCached: false };
-    yield* serializeList('effects', effectSet.effects, serializeEffect);
-    yield* serializeList('strokes', effectSet.strokes, serializeStroke);
-    yield* serializeList('tracks', effectSet.tracks, serializeTrack);
-    yield { text: '}\n', isCached: true };
+    const buffer = createChunkBuffer();
+    buffer.appendText(JSON.stringify(header).slice(0, -1), false);
+    yield* serializeList(buffer, 'effects', effectSet.effects, serializeEffect);
+    yield* serializeList(buffer, 'strokes', effectSet.strokes, serializeStroke);
+    yield* serializeList(buffer, 'tracks', effectSet.tracks, serializeTrack);
+    yield `${buffer.takeChunk()}}\n`;
   }
 
-  return { serializeProjectFile: file => joinIntoChunks(serializeFile(file)) };
+  return { serializeProjectFile };
 }

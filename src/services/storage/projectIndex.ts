@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { projectSchema } from '../../domain/projectFileSchema';
 import type { ProjectSummary } from '../../types/project';
 import type { KeyValueStore } from '../interfaces';

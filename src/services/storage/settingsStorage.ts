@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { DEFAULT_SETTINGS } from '../../config/defaultSettings';
 import { MAX_PEN_WIDTH_NORM, MIN_PEN_WIDTH_NORM } from '../../config/limits';
 import { exportModeSchema, strengthSchema, styleSchema } from '../../domain/projectFileSchema';

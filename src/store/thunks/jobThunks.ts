@@ -1,4 +1,3 @@
-import { shallowEqual } from 'react-redux';
 import type { JobRequest } from '../../services/interfaces';
 import { ignoreError } from '../../services/storage/ignoreError';
 import { selectExportResult, selectIsJobRunning, selectJob, selectProject } from '../selectors';
@@ -28,6 +27,15 @@ export function abandonJob(): AppThunk {
   };
 }
 
+function isSameExport(first: JobRequest, second: JobRequest): boolean {
+  return (
+    first.type === 'export' &&
+    second.type === 'export' &&
+    first.mode === second.mode &&
+    first.includeAudio === second.includeAudio
+  );
+}
+
 /** Resolves when the job has ended. Does nothing while another job runs. */
 export function startJob(request: JobRequest): AppThunk {
   return async (dispatch, getState, { pendingWork }) => {
@@ -37,7 +45,7 @@ export function startJob(request: JobRequest): AppThunk {
     }
     const previousJob = selectJob(getState());
     // A retry keeps `exportResult`, so that a refusal by the photo library wastes no encoding.
-    const isRetry = previousJob?.state === 'failed' && shallowEqual(previousJob.request, request);
+    const isRetry = previousJob?.state === 'failed' && isSameExport(previousJob.request, request);
     const previousRun = isRetry ? pendingWork.jobRun : dispatch(abandonJob());
 
     const controller = new AbortController();
