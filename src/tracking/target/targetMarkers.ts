@@ -1,0 +1,57 @@
+import type { ReviewMarker } from '../../types/effect';
+import { MIN_CONFIDENCE } from '../correlation/correlationTracker';
+import { getVisibleRatio } from '../correlation/matchQuality';
+import type { TargetPath, TargetSample } from './targetPath';
+
+/** Below this confidence the object is half hidden or turning, which is when a box slips. */
+const DOUBTFUL_CONFIDENCE = 0.55;
+/** Doubtful frames this close together are reviewed as one moment. */
+const MERGE_INTERVAL_MS = 700;
+/** A single doubtful frame lies between two good ones, and the grown mask covers it. */
+const MIN_DOUBTFUL_FRAME_COUNT = 2;
+/** Confidence always falls as an object leaves the frame, so frames with less of it raise no doubt. */
+const MIN_JUDGED_VISIBLE_RATIO = 0.5;
+
+function isDoubtful({ confidence, box }: TargetSample): boolean {
+  return confidence < DOUBTFUL_CONFIDENCE && getVisibleRatio(box) >= MIN_JUDGED_VISIBLE_RATIO;
+}
+
+function groupDoubtfulSamples(samples: TargetSample[]): TargetSample[][] {
+  const groups: TargetSample[][] = [];
+  let previousMs = Infinity;
+  for (const sample of samples.filter(isDoubtful)) {
+    if (Math.abs(sample.timestampMs - previousMs) > MERGE_INTERVAL_MS) {
+      groups.push([]);
+    }
+    groups[groups.length - 1].push(sample);
+    previousMs = sample.timestampMs;
+  }
+  return groups;
+}
+
+/** The whole milliseconds that contain `samples`, which may be in either order. */
+export function getSampleSpan(samples: TargetSample[]): Omit<ReviewMarker, 'reason'> {
+  const firstMs = samples[0].timestampMs;
+  const lastMs = samples[samples.length - 1].timestampMs;
+  return {
+    startMs: Math.floor(Math.min(firstMs, lastMs)),
+    endMs: Math.ceil(Math.max(firstMs, lastMs)),
+  };
+}
+
+/** In ascending order of time. */
+export function createTargetMarkers({ samples, isLost }: TargetPath): ReviewMarker[] {
+  const lastSample = samples[samples.length - 1];
+  const markers = groupDoubtfulSamples(samples)
+    .filter(group => group.length >= MIN_DOUBTFUL_FRAME_COUNT)
+    .map<ReviewMarker>(group => ({
+      reason: group.some(({ confidence }) => confidence < MIN_CONFIDENCE)
+        ? 'gapBridged'
+        : 'lowConfidence',
+      ...getSampleSpan(group),
+    }));
+  if (isLost) {
+    markers.push({ reason: 'targetLost', ...getSampleSpan([lastSample]) });
+  }
+  return markers.sort((first, second) => first.startMs - second.startMs);
+}
