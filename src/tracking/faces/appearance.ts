@@ -4,20 +4,23 @@ import type { NormalizedBox } from '../../types/geometry';
 import type { PixelFrame } from '../../types/media';
 import { getRelativeDifference, sampleColorGrid } from './colorGrid';
 
-/** Coarse enough to survive a detector's jitter and a change of expression. */
+/** Coarse enough to survive a change of expression. */
 const GRID_SIDE = 6;
-/** About 95% of pairs of different people differ by more; a calm face differs by 0.05. */
+/** Different people in one shot rarely differ by less. A calm face differs by about 0.05. */
 const MIN_STRANGER_DIFFERENCE = 0.19;
 /** A face that flickers all the time has to exceed its own recent difference by this factor. */
 const MIN_SUDDEN_CHANGE_RATIO = 2.5;
 const RECENT_DIFFERENCE_WEIGHT = 0.3;
+/** With several looks remembered, the end of a blur or of a passing hand is no change. */
+const RECENT_APPEARANCE_COUNT = 6;
 
 /** The colours of a head, hair included. It tells people apart, and cannot identify anyone. */
 export type Appearance = Float32Array;
 
 export interface AppearanceModel {
-  latest: Appearance;
-  /** Moving average of the difference between consecutive detections. */
+  /** Of the latest detections, newest first. */
+  appearances: Appearance[];
+  /** Moving average of each detection's difference from the model. */
   recentDifference: number;
 }
 
@@ -26,18 +29,28 @@ export function sampleAppearance(frame: PixelFrame, face: NormalizedBox): Appear
 }
 
 export function createAppearanceModel(appearance: Appearance): AppearanceModel {
-  return { latest: appearance, recentDifference: 0 };
+  return { appearances: [appearance], recentDifference: 0 };
+}
+
+function getDifference({ appearances }: AppearanceModel, appearance: Appearance): number {
+  return Math.min(...appearances.map(known => getRelativeDifference(known, appearance)));
 }
 
 export function isSuddenChange(model: AppearanceModel, appearance: Appearance): boolean {
   return (
-    getRelativeDifference(model.latest, appearance) >
+    getDifference(model, appearance) >
     Math.max(MIN_STRANGER_DIFFERENCE, MIN_SUDDEN_CHANGE_RATIO * model.recentDifference)
   );
 }
 
-export function updateAppearanceModel(model: AppearanceModel, appearance: Appearance): void {
-  const difference = getRelativeDifference(model.latest, appearance);
+/** After a change of person the earlier looks are dropped, so that a change back is noticed too. */
+export function updateAppearanceModel(
+  model: AppearanceModel,
+  appearance: Appearance,
+  isNewPerson: boolean,
+): void {
+  const difference = getDifference(model, appearance);
   model.recentDifference += RECENT_DIFFERENCE_WEIGHT * (difference - model.recentDifference);
-  model.latest = appearance;
+  const keptCount = isNewPerson ? 0 : RECENT_APPEARANCE_COUNT - 1;
+  model.appearances = [appearance, ...model.appearances.slice(0, keptCount)];
 }

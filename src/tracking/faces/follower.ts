@@ -11,7 +11,7 @@ import type { Checkpoint, Observation, Sample } from './types';
 /** A face with no match for this long has left the frame or is hidden. */
 export const MATCH_TIMEOUT_MS = 500;
 /** The tracker alone may carry a face this long, plus the next constant for each detection. */
-const BASE_TRACKING_DURATION_MS = 1500;
+const BASE_TRACKING_DURATION_MS = 2000;
 /** So a real face stays covered while it is turned away, and a false detection does not stay. */
 const TRACKING_DURATION_PER_DETECTION_MS = 500;
 /** Velocity is extrapolated this far at most, because heads soon change direction. */
@@ -37,7 +37,8 @@ export interface Follower {
   latest: Observation;
   /** Of the centre, for each millisecond of playback time. */
   velocity: NormalizedPoint;
-  detectionCount: number;
+  /** For how long after the last detection a tracker match counts. */
+  maxUndetectedMs: number;
   /** Exists only while detections are missing. */
   tracker?: CorrelationTracker;
 }
@@ -59,7 +60,7 @@ export function createFollower(detection: Observation): Follower {
     lastMatch: detection,
     latest: detection,
     velocity: { x: 0, y: 0 },
-    detectionCount: 1,
+    maxUndetectedMs: BASE_TRACKING_DURATION_MS,
   };
 }
 
@@ -86,14 +87,14 @@ export function advanceFollower(follower: Follower, observation: Observation): v
   follower.lastMatch = observation;
   if (observation.source === 'detected') {
     follower.lastDetection = observation;
-    follower.detectionCount += 1;
+    follower.maxUndetectedMs += TRACKING_DURATION_PER_DETECTION_MS;
     follower.tracker = undefined;
   }
 }
 
 /** After a dissolve, the tracker may have learned whatever took the place of the face. */
 export function distrustTracker(follower: Follower): void {
-  follower.detectionCount = 0;
+  follower.maxUndetectedMs = 0;
 }
 
 export function hasTimedOut({ lastMatch }: Follower, timestampMs: number): boolean {
@@ -119,10 +120,8 @@ export async function trackFace(
   const { timestampMs } = sample.frame;
   const undetectedMs = Math.abs(timestampMs - follower.lastDetection.timestampMs);
   const growth = getTrackedGrowth(undetectedMs);
-  const maxUndetectedMs =
-    BASE_TRACKING_DURATION_MS + TRACKING_DURATION_PER_DETECTION_MS * follower.detectionCount;
 
-  if (undetectedMs <= maxUndetectedMs) {
+  if (undetectedMs <= follower.maxUndetectedMs) {
     if (!follower.tracker) {
       await checkpoint();
       follower.tracker = createCorrelationTracker(latestFrame, follower.latest.box);

@@ -1,10 +1,25 @@
+import { getBoxCenter, getIou } from '../../domain/geometry';
 import type { TrackingResult } from '../../types/effect';
-import { createAppearanceModel, isSuddenChange, updateAppearanceModel } from './appearance';
+import type { PixelFrame } from '../../types/media';
+import {
+  createAppearanceModel,
+  isSuddenChange,
+  sampleAppearance,
+  updateAppearanceModel,
+} from './appearance';
 import { followBackward } from './backwardFollowing';
-import { advanceFollower, createDetectedObservation, createFollower, isStrong } from './follower';
+import {
+  advanceFollower,
+  createDetectedObservation,
+  createFollower,
+  isStrong,
+  predictBox,
+} from './follower';
+import { centerBoxAt } from './boxMotion';
 import { bridgeGap } from './gapBridging';
 import { absorbGhost } from './ghosts';
 import { divideIntoIdentities } from './identities';
+import { MIN_MATCH_IOU } from './matching';
 import { getEndMarkers, getGapMarkers } from './reviewMarkers';
 import { addSplit, flushObservations, type Trajectory } from './trajectory';
 import type { Checkpoint, Detection, Observation, Sample } from './types';
@@ -55,6 +70,29 @@ export function addObservation(trajectory: Trajectory, observation: Observation)
   trajectory.observations.push(observation);
 }
 
+/**
+ * A detector's box jitters, which shifts the picture inside it. So a change counts only if it also
+ * shows in the boxes where the face was expected.
+ */
+function hasAppearanceChanged(
+  { follower, appearanceModel }: Trajectory,
+  detection: Detection,
+  frame: PixelFrame,
+): boolean {
+  const lastBox = follower.lastDetection.box;
+  const expectedBoxes = [
+    lastBox,
+    predictBox(follower, frame.timestampMs),
+    centerBoxAt(lastBox, getBoxCenter(detection)),
+  ];
+  return (
+    isSuddenChange(appearanceModel, detection.appearance) &&
+    expectedBoxes
+      .filter(box => getIou(box, detection) >= MIN_MATCH_IOU)
+      .every(box => isSuddenChange(appearanceModel, sampleAppearance(frame, box)))
+  );
+}
+
 /** Continues `trajectory` with a detection of the current sample. */
 export async function addDetection(
   trajectory: Trajectory,
@@ -70,11 +108,12 @@ export async function addDetection(
     sample,
   );
 
-  if (isSuddenChange(appearanceModel, detection.appearance)) {
+  const isNewPerson = hasAppearanceChanged(trajectory, detection, sample.frame);
+  if (isNewPerson) {
     const startMs = follower.lastDetection.timestampMs;
     addSplit(trajectory, { startMs, endMs: timestampMs, isCrossing: false });
   }
-  updateAppearanceModel(appearanceModel, detection.appearance);
+  updateAppearanceModel(appearanceModel, detection.appearance, isNewPerson);
 
   if (follower.latest.source !== 'detected') {
     await bridgeGap(trajectory, observation, shot.samples, shot.checkpoint);

@@ -2,6 +2,7 @@ import { getIou, scaleBox } from '../../domain/geometry';
 import type { NormalizedBox } from '../../types/geometry';
 import type { PixelFrame } from '../../types/media';
 import { isSuddenChange } from './appearance';
+import { getRelativeDistance, MIN_FAST_DISTANCE } from './boxMotion';
 import { isStrong, predictBox, trackFace } from './follower';
 import type { Trajectory } from './trajectory';
 import type { Checkpoint, Detection, Observation, Sample } from './types';
@@ -66,6 +67,13 @@ function createEnlargedScorer(trajectory: Trajectory, timestampMs: number): Scor
   };
 }
 
+/** A face that the tracker sees where it was cannot be the one that was detected further away. */
+function hasStayed({ follower }: Trajectory, { source, box }: Observation): boolean {
+  return (
+    source === 'tracked' && getRelativeDistance(follower.lastMatch.box, box) < MIN_FAST_DISTANCE
+  );
+}
+
 /** Pairs each of `trajectories` with the others whose detection it could have taken instead. */
 function findAmbiguousPairs(
   matches: Map<Trajectory, Detection>,
@@ -115,7 +123,7 @@ export async function matchSample(
   assignDetections(detections, trajectories, sample.detections, scoreCurrentBox);
 
   const lostTrajectories = trajectories.filter(
-    trajectory => !detections.has(trajectory) && estimates.get(trajectory)?.source === 'predicted',
+    trajectory => !detections.has(trajectory) && !hasStayed(trajectory, estimates.get(trajectory)!),
   );
   const scoreEnlargedBox = (trajectory: Trajectory) =>
     createEnlargedScorer(trajectory, timestampMs);

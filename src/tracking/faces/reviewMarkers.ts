@@ -1,10 +1,13 @@
+import { clamp } from '../../domain/geometry';
 import type { ReviewMarker, ReviewReason } from '../../types/effect';
 import type { NormalizedBox } from '../../types/geometry';
 
 /** A face this close to an edge, as a share of its size, is entering or leaving the frame. */
 const EDGE_DISTANCE_RATIO = 0.25;
-/** Masks rarely slip this soon after or before a strong detection, so that time is not marked. */
-const TRUSTED_DURATION_MS = 500;
+/** A shorter time without a strong detection is routine, and marking it would bury the rest. */
+const MIN_MARKED_DURATION_MS = 500;
+/** A mask drifts away gradually, so a marker leaves out this time next to a strong detection. */
+const TRUSTED_DURATION_MS = 1000;
 
 /** Where the mask of a trajectory starts or ends. */
 export interface TrajectoryEnd {
@@ -34,7 +37,7 @@ function isAtFrameEdge({ x, y, w, h }: NormalizedBox): boolean {
 
 /** For the time between two consecutive strong detections. */
 export function getGapMarkers(startMs: number, endMs: number): ReviewMarker[] {
-  return endMs - startMs > TRUSTED_DURATION_MS
+  return endMs - startMs > MIN_MARKED_DURATION_MS
     ? [createMarker('gapBridged', startMs + TRUSTED_DURATION_MS, endMs - TRUSTED_DURATION_MS)]
     : [];
 }
@@ -49,19 +52,11 @@ export function getEndMarkers(
   strongDetectionMs: number,
 ): ReviewMarker[] {
   const offsetMs = timestampMs - strongDetectionMs;
-  const isLong = Math.abs(offsetMs) > TRUSTED_DURATION_MS;
   const isExplained = isAtShotBoundary || isAtFrameEdge(matchedBox);
-  if (isExplained && !isLong) {
+  if (isExplained && Math.abs(offsetMs) <= MIN_MARKED_DURATION_MS) {
     return [];
   }
-  const trustedMs = isLong
-    ? strongDetectionMs + Math.sign(offsetMs) * TRUSTED_DURATION_MS
-    : timestampMs;
-  return [
-    createMarker(
-      isExplained ? 'lowConfidence' : reason,
-      Math.min(trustedMs, timestampMs),
-      Math.max(trustedMs, timestampMs),
-    ),
-  ];
+  const trustedMs = strongDetectionMs + clamp(offsetMs, -TRUSTED_DURATION_MS, TRUSTED_DURATION_MS);
+  const [startMs, endMs] = [Math.min(trustedMs, timestampMs), Math.max(trustedMs, timestampMs)];
+  return [createMarker(isExplained ? 'lowConfidence' : reason, startMs, endMs)];
 }

@@ -15,6 +15,7 @@ export interface SampleHistory {
   samples: Sample[];
   /** Copies `frame`. The oldest sample's buffer is reused once the history is full. */
   addSample(frame: PixelFrame, detections: Detection[]): Sample;
+  dropSamplesBefore(timestampMs: number): void;
 }
 
 function getDownscaledSize({ width, height }: Size): Size {
@@ -59,5 +60,9 @@ export function createSampleHistory(): SampleHistory {
     return sample;
   }
 
-  return { samples, addSample };
+  function dropSamplesBefore(timestampMs: number): void {
+    samples.splice(0, samples.filter(({ frame }) => frame.timestampMs < timestampMs).length);
+  }
+
+  return { samples, addSample, dropSamplesBefore };
 }

@@ -96,6 +96,7 @@ export function createShotLinker(
   }
 
   function addDissolve(startMs: number, endMs: number): void {
+    history.dropSamplesBefore(startMs);
     for (const trajectory of trajectories) {
       addSplit(trajectory, { startMs, endMs, isCrossing: false });
       distrustTracker(trajectory.follower);
