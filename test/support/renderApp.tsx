@@ -1,0 +1,49 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState, Modal, type AppStateStatus } from 'react-native';
+import { App } from '../../App';
+import { createTestServices, type TestServices } from '../fakes/createTestServices';
+
+type Name = string | RegExp;
+
+/** Launches the whole app, and resolves once the project list has loaded or failed to. */
+export async function renderApp(services: TestServices = createTestServices()) {
+  jest.mocked(AppState.addEventListener).mockClear();
+  render(<App services={services} />);
+  // Found by role, because the label is translated.
+  await waitFor(() => expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen());
+  return services;
+}
+
+/** Waits for an enabled control, presses it, and lets the promises that it started settle. */
+export async function press(name: Name, role = 'button') {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  // A handler's own promise is not awaited, because it can last as long as a job.
+  await act(async () => void fireEvent.press(control));
+}
+
+/** Imports what `services.mediaPicker` has queued, and waits for the Editor. */
+export async function importQueuedMedia() {
+  await press('Import');
+  await screen.findByRole('button', { name: 'Export', disabled: false });
+}
+
+/** Moves a slider by one step, as a screen reader does. */
+export async function adjustSlider(name: Name, actionName: 'increment' | 'decrement') {
+  const slider = await screen.findByRole('adjustable', { name });
+  await act(async () => fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } }));
+}
+
+/** Tells the listeners that are still subscribed, as the system does. */
+export async function changeAppState(status: AppStateStatus) {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const listeners = calls
+    .filter(([type], index) => type === 'change' && !results[index].value.remove.mock.calls.length)
+    .map(([, listener]) => listener);
+  await act(async () => listeners.forEach(listener => listener(status)));
+}
+
+/** Android's back button while a sheet or a dialog is open: it goes to the frontmost modal. */
+export async function requestModalClose() {
+  const modal = screen.UNSAFE_getAllByType(Modal).findLast(({ props }) => props.visible);
+  await act(async () => modal?.props.onRequestClose());
+}

@@ -1,0 +1,13 @@
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+setUpTests();
+
+// Both are upper bounds for a loaded machine. A test file's first render also compiles the app.
+configure({ asyncUtilTimeout: 10_000 });
+jest.setTimeout(120_000);
