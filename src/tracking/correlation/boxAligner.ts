@@ -1,12 +1,18 @@
-import { clamp } from '../../domain/geometry';
+import { clamp, scaleBox } from '../../domain/geometry';
 import type { NormalizedBox } from '../../types/geometry';
 import type { PixelFrame } from '../../types/media';
-import { type AxisFit, compareEdges, type EdgeComparison } from './edgeComparison';
+import {
+  type AxisFit,
+  compareEdges,
+  type EdgeComparison,
+  getEdgeSimilarity,
+} from './edgeComparison';
 import {
   createEdgeMap,
   createEdgeTemplate,
   EDGE_MAP_SCALE,
   EDGE_MAP_SIDE,
+  type EdgeTemplate,
   sampleEdges,
   trainEdgeTemplate,
 } from './edgeTemplate';
@@ -35,15 +41,24 @@ const ASPECT_RETURN_RATE = 0.02;
 const MAX_SHIFT = 1;
 const MAX_STRETCH = 2 / EDGE_MAP_SIDE;
 
+/** A poorer match than this may be an object whose size changed by more than one step can follow. */
+const SCALE_SEARCH_SIMILARITY = 0.75;
+/** With the reach of the steps that follow, these cover a change of 30% in one frame. */
+const SCALE_SEARCH_FACTOR = 1.1;
+const MAX_SCALE_SEARCH_STEP_COUNT = 3;
+/** What another size must gain, and reach, so that noise never resizes the box. */
+const MIN_SIMILARITY_GAIN = 0.1;
+const MIN_RESCALED_SIMILARITY = 0.5;
+
 export interface Alignment {
   box: NormalizedBox;
-  /** Mean correlation with the two templates, -1 to 1. */
+  /** Correlation with the learnt edges, -1 to 1. */
   similarity: number;
 }
 
 /** Measures width and height separately, because a car that turns changes one and not the other. */
 export interface BoxAligner {
-  /** `box` must be within a few percent of the object. `peak` is the filter's response there. */
+  /** `box` must be centred on the object. `peak` is the filter's response there. */
   alignBox(frame: PixelFrame, box: NormalizedBox, peak: number): Alignment;
   /** `weight` is 0 to 1, and scales the learning rates. */
   learnAppearance(frame: PixelFrame, box: NormalizedBox, weight: number): void;
@@ -56,8 +71,8 @@ function getCenterShift({ shift, centroid }: AxisFit, stretch: number): number {
 }
 
 function applyComparison(
-  box: NormalizedBox,
-  { horizontal, vertical, similarity }: EdgeComparison,
+  { box, similarity }: Alignment,
+  { horizontal, vertical }: EdgeComparison,
   rigidity: number,
   firstAspectRatio: number,
 ): NormalizedBox {
@@ -94,17 +109,50 @@ export function createBoxAligner(firstFrame: PixelFrame, firstBox: NormalizedBox
   const recentTemplate = createEdgeTemplate(map);
   const stableTemplate = createEdgeTemplate(map);
 
-  function alignBox(frame: PixelFrame, initialBox: NormalizedBox, peak: number): Alignment {
-    const rigidity = computeRamp(peak, MIN_RIGID_PEAK, FULL_RIGID_PEAK);
-    let box = initialBox;
-    let similarity = 0;
-    for (const template of [recentTemplate, stableTemplate]) {
-      sampleEdges(map, frame, box);
-      const comparison = compareEdges(template, map);
-      box = applyComparison(box, comparison, rigidity, firstBox.w / firstBox.h);
-      similarity += comparison.similarity / 2;
+  /** Leaves the edges of `box` in `map`. */
+  function measureBox(frame: PixelFrame, box: NormalizedBox, template: EdgeTemplate): Alignment {
+    sampleEdges(map, frame, box);
+    return { box, similarity: getEdgeSimilarity(template, map) };
+  }
+
+  /** Climbs towards larger sizes, or failing that towards smaller ones. */
+  function searchScale(frame: PixelFrame, start: Alignment): NormalizedBox | undefined {
+    let best = start;
+    for (const factor of [SCALE_SEARCH_FACTOR, 1 / SCALE_SEARCH_FACTOR]) {
+      for (let step = 0; step < MAX_SCALE_SEARCH_STEP_COUNT; step++) {
+        const next = measureBox(frame, scaleBox(best.box, factor), recentTemplate);
+        if (next.similarity <= best.similarity) {
+          break;
+        }
+        best = next;
+      }
+      if (best !== start) {
+        break;
+      }
     }
-    return { box, similarity };
+    const minSimilarity = Math.max(MIN_RESCALED_SIMILARITY, start.similarity + MIN_SIMILARITY_GAIN);
+    return best.similarity >= minSimilarity ? best.box : undefined;
+  }
+
+  function alignBox(frame: PixelFrame, box: NormalizedBox, peak: number): Alignment {
+    const rigidity = computeRamp(peak, MIN_RIGID_PEAK, FULL_RIGID_PEAK);
+    function runStep(startBox: NormalizedBox, template: EdgeTemplate): Alignment {
+      const start = measureBox(frame, startBox, template);
+      const comparison = compareEdges(template, map);
+      return {
+        ...start,
+        box: applyComparison(start, comparison, rigidity, firstBox.w / firstBox.h),
+      };
+    }
+
+    let recent = runStep(box, recentTemplate);
+    const rescaledBox =
+      recent.similarity < SCALE_SEARCH_SIMILARITY && searchScale(frame, { ...recent, box });
+    if (rescaledBox) {
+      recent = runStep(rescaledBox, recentTemplate);
+    }
+    const stable = runStep(recent.box, stableTemplate);
+    return { box: stable.box, similarity: (recent.similarity + stable.similarity) / 2 };
   }
 
   function learnAppearance(frame: PixelFrame, box: NormalizedBox, weight: number): void {

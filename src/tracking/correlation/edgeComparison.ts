@@ -20,8 +20,6 @@ export interface AxisFit {
 export interface EdgeComparison {
   horizontal: AxisFit;
   vertical: AxisFit;
-  /** Normalized correlation of the map with the template, -1 to 1. */
-  similarity: number;
 }
 
 /** Weighted sums over the samples, for a linear regression of displacement on position. */
@@ -54,6 +52,28 @@ function fitAxis({ weight, position, squaredPosition, displacement, product }: A
   return { shift: displacement / weight, centroid, stretch, stretchWeight };
 }
 
+/** Normalized correlation of `map` with `template`, -1 to 1. */
+export function getEdgeSimilarity(template: EdgeTemplate, map: EdgeMap): number {
+  const { x: templateXs, y: templateYs } = template;
+  const { x: mapXs, y: mapYs, rows, columns } = map;
+  let correlation = 0;
+  let mapEnergy = EPSILON;
+  let templateEnergy = EPSILON;
+  for (let row = rows.start + 1; row < rows.end - 1; row++) {
+    const end = row * EDGE_MAP_SIDE + columns.end - 1;
+    for (let index = row * EDGE_MAP_SIDE + columns.start + 1; index < end; index++) {
+      const templateX = templateXs[index];
+      const templateY = templateYs[index];
+      const mapX = mapXs[index];
+      const mapY = mapYs[index];
+      correlation += templateX * mapX + templateY * mapY;
+      mapEnergy += mapX * mapX + mapY * mapY;
+      templateEnergy += templateX * templateX + templateY * templateY;
+    }
+  }
+  return correlation / Math.sqrt(mapEnergy * templateEnergy);
+}
+
 /** One robust Lucas-Kanade step: how the edges in `map` have moved from those in `template`. */
 export function compareEdges(template: EdgeTemplate, map: EdgeMap): EdgeComparison {
   const { x: templateXs, y: templateYs, variance } = template;
@@ -62,25 +82,14 @@ export function compareEdges(template: EdgeTemplate, map: EdgeMap): EdgeComparis
   const columnWeights = new Float32Array(side);
   const columnDisplacements = new Float32Array(side);
   const verticalSums = createAxisSums();
-  let correlation = 0;
-  let mapEnergy = EPSILON;
-  let templateEnergy = EPSILON;
 
   for (let row = rows.start + 1; row < rows.end - 1; row++) {
     let rowWeight = 0;
     let rowDisplacement = 0;
     for (let column = columns.start + 1, end = columns.end - 1; column < end; column++) {
       const index = row * side + column;
-      const templateX = templateXs[index];
-      const templateY = templateYs[index];
-      const mapX = mapXs[index];
-      const mapY = mapYs[index];
-      correlation += templateX * mapX + templateY * mapY;
-      mapEnergy += mapX * mapX + mapY * mapY;
-      templateEnergy += templateX * templateX + templateY * templateY;
-
-      const errorX = templateX - mapX;
-      const errorY = templateY - mapY;
+      const errorX = templateXs[index] - mapXs[index];
+      const errorY = templateYs[index] - mapYs[index];
       const spread = 1 + (errorX * errorX + errorY * errorY + variance[index]) / OUTLIER_ERROR;
       const weight = 1 / (spread * spread);
 
@@ -104,6 +113,5 @@ export function compareEdges(template: EdgeTemplate, map: EdgeMap): EdgeComparis
   return {
     horizontal: fitAxis(horizontalSums),
     vertical: fitAxis(verticalSums),
-    similarity: correlation / Math.sqrt(mapEnergy * templateEnergy),
   };
 }
