@@ -4,7 +4,7 @@ export const editorSizes = {
   timeline: 56,
   toolBar: 56,
   /** The same for every tool, so that the canvas keeps its size. */
-  toolPanel: 112,
+  toolPanel: 116,
   filmstrip: 36,
   timeLabel: 46,
   playhead: 4,

@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     height: sizes.buttonSmall - spacing.xs,
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
-    backgroundColor: colors.overlay,
+    backgroundColor: colors.raised,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

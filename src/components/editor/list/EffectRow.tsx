@@ -25,13 +25,16 @@ interface EffectRowProps {
 }
 
 export const EffectRow = memo(function EffectRow({ effect, isSelected, canEdit }: EffectRowProps) {
-  const { t } = useTranslation('editor');
+  const { t } = useTranslation(['editor', 'common']);
   const { selectEffect, applyEdit } = useEditorActions();
   const isVideo = useEditorSession().project.mediaType === 'video';
   const draft = useSpanDraft(effect);
   const label = useEffectLabel()(effect);
   const getSpanLabel = useSpanLabel();
-  const detail = isVideo ? getSpanLabel(draft.span) : t('list.wholePhoto');
+  const style = t(`common:styles.${effect.style}`);
+  const appearance =
+    effect.style === 'solid' ? style : t('list.appearance', { style, strength: effect.strength });
+  const detail = isVideo ? getSpanLabel(draft.span) : appearance;
   const hasHandles = isVideo && isSelected && canEdit;
 
   return (

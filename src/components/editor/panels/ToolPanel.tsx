@@ -40,5 +40,10 @@ export function ToolPanel({ height }: ToolPanelProps) {
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, justifyContent: 'center' },
+  panel: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+    justifyContent: 'center',
+  },
 });

@@ -36,7 +36,7 @@ export const editor = {
   target: {
     drawTitle: 'Draw a box around it',
     drawBody: 'A plate, a screen or a sign.',
-    readyBody: 'Track follows it as it moves. Keep still leaves the box where it is.',
+    readyBody: 'Track it if it moves. Keep it still if it does not.',
     tooSmall: 'Too small to track. Each side needs 2% of the picture.',
     track: 'Track',
     keepStill: 'Keep still',
@@ -62,7 +62,7 @@ export const editor = {
   list: {
     title: 'Effects',
     empty: 'Nothing is covered yet',
-    wholePhoto: 'Whole photo',
+    appearance: '{{style}} · {{strength}}',
     span: '{{start}} – {{end}}',
     toggle: 'Cover {{label}}',
     start: 'Start of {{label}}',

@@ -1,0 +1,86 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppError } from '../../src/domain/errors';
+import { restartServices } from '../fakes/createTestServices';
+import { createGate } from '../fakes/gate';
+import { press, renderApp } from '../support/renderApp';
+import { chooseTool, LEFT_FACE, openVideo, pressInModal } from './editorDriver';
+
+describe('while an analysis runs', () => {
+  let services;
+  let gate;
+  beforeEach(async () => {
+    services = await openVideo();
+    gate = createGate();
+    services.faceDetector.setHook(gate.wait);
+    await chooseTool('Auto Faces');
+    await act(() => gate.reached);
+  });
+
+  test('the tools and Export are locked', () => {
+    expect(screen.getByRole('tab', { name: 'Pen' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
+  });
+
+  test('playback works', async () => {
+    await press('Play');
+
+    expect(await screen.findByText(/^0:01\.\d$/)).toBeOnTheScreen();
+  });
+
+  test('staying in the editor keeps the job running', async () => {
+    await press('Back');
+
+    await pressInModal('Stay');
+
+    expect(await screen.findByText('Finding faces…')).toBeOnTheScreen();
+  });
+
+  test('leaving the editor releases every decoder', async () => {
+    await press('Back');
+
+    await pressInModal('Leave');
+    await screen.findByRole('button', { name: 'Import' });
+    await act(async () => gate.open());
+
+    await waitFor(() => expect(services.mediaEngine.getOpenHandleCount()).toBe(0));
+  });
+
+  test('a force-quit brings the job back as failed', async () => {
+    await renderApp(restartServices(services));
+
+    await press(/Video/);
+
+    expect(await screen.findByRole('button', { name: 'Close' })).toBeOnTheScreen();
+    expect(screen.getAllByText(/It was interrupted/)).not.toHaveLength(0);
+  });
+});
+
+test('a clip with no faces points to the Pen', async () => {
+  await openVideo();
+
+  await chooseTool('Auto Faces');
+
+  expect(await screen.findByText(/Use the Pen/)).toBeOnTheScreen();
+});
+
+test('Retry runs a failed analysis again', async () => {
+  const services = await openVideo();
+  services.faceDetector.setFaces([LEFT_FACE]);
+  services.faceDetector.setHook(() => Promise.reject(new AppError('decoderUnavailable', 'busy')));
+  await chooseTool('Auto Faces');
+  const [retryButton] = await screen.findAllByRole('button', { name: 'Retry' });
+  services.faceDetector.setHook(undefined);
+
+  await act(async () => fireEvent.press(retryButton));
+
+  expect(await screen.findByRole('switch', { name: 'Cover Face 1' })).toBeOnTheScreen();
+});
+
+test('a preview that cannot be decoded names the cause', async () => {
+  const services = await openVideo();
+  services.mediaEngine.setHook(() => Promise.reject(new AppError('decoderUnavailable', 'busy')));
+
+  await press('Play');
+
+  expect(await screen.findByText(/using the video decoder/)).toBeOnTheScreen();
+});
