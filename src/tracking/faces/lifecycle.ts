@@ -20,9 +20,12 @@ import { bridgeGap } from './gapBridging';
 import { absorbGhost } from './ghosts';
 import { divideIntoIdentities } from './identities';
 import { MIN_MATCH_IOU } from './matching';
-import { getEndMarkers, getGapMarkers } from './reviewMarkers';
+import { condenseMarkers, getEndMarkers, getGapMarkers } from './reviewMarkers';
 import { addSplit, flushObservations, type Trajectory } from './trajectory';
 import type { Checkpoint, Detection, Observation, Sample } from './types';
+
+/** After this long on the tracker alone, it may rest on a spot where a stranger now stands. */
+const MAX_IDENTITY_GAP_MS = 4000;
 
 export interface ShotContext {
   /** Integer. A face that is present on the shot's first sample is masked from this time. */
@@ -108,10 +111,12 @@ export async function addDetection(
     sample,
   );
 
-  const isNewPerson = hasAppearanceChanged(trajectory, detection, sample.frame);
+  const lastDetectionMs = follower.lastDetection.timestampMs;
+  const isNewPerson =
+    timestampMs - lastDetectionMs > MAX_IDENTITY_GAP_MS ||
+    hasAppearanceChanged(trajectory, detection, sample.frame);
   if (isNewPerson) {
-    const startMs = follower.lastDetection.timestampMs;
-    addSplit(trajectory, { startMs, endMs: timestampMs, isCrossing: false });
+    addSplit(trajectory, { startMs: lastDetectionMs, endMs: timestampMs, isCrossing: false });
   }
   updateAppearanceModel(appearanceModel, detection.appearance, isNewPerson);
 
@@ -131,9 +136,14 @@ export function endTrajectory(
   endMs: number,
   isAtShotBoundary: boolean,
 ): TrackingResult[] {
-  const { follower, reviewMarkers, lastStrongDetectionMs } = trajectory;
+  const { follower, reviewMarkers, firstDetectionMs, lastStrongDetectionMs } = trajectory;
   const end = { timestampMs: endMs, matchedBox: follower.lastMatch.box, isAtShotBoundary };
   reviewMarkers.push(...getEndMarkers('faceEnded', end, lastStrongDetectionMs));
+  trajectory.reviewMarkers = condenseMarkers(
+    reviewMarkers,
+    firstDetectionMs,
+    lastStrongDetectionMs,
+  );
   flushObservations(trajectory, 0);
   return divideIntoIdentities(trajectory, endMs);
 }

@@ -8,6 +8,10 @@ const EDGE_DISTANCE_RATIO = 0.25;
 const MIN_MARKED_DURATION_MS = 500;
 /** A mask drifts away gradually, so a marker leaves out this time next to a strong detection. */
 const TRUSTED_DURATION_MS = 1000;
+/** A marker points at the least certain part of a stretch: the one furthest from a detection. */
+const MAX_MARKER_DURATION_MS = 1000;
+/** A face whose strong detections span less than this is one event, and gets one marker. */
+const MAX_BRIEF_DURATION_MS = 300;
 
 /** Where the mask of a trajectory starts or ends. */
 export interface TrajectoryEnd {
@@ -18,13 +22,11 @@ export interface TrajectoryEnd {
   isAtShotBoundary: boolean;
 }
 
-/** An instant in the middle if `startMs` is after `endMs`. */
-export function createMarker(reason: ReviewReason, startMs: number, endMs = startMs): ReviewMarker {
-  const middleMs = (startMs + endMs) / 2;
+export function createMarker(reason: ReviewReason, centerMs: number, durationMs = 0): ReviewMarker {
   return {
     reason,
-    startMs: Math.round(Math.min(startMs, middleMs)),
-    endMs: Math.round(Math.max(endMs, middleMs)),
+    startMs: Math.round(centerMs - durationMs / 2),
+    endMs: Math.round(centerMs + durationMs / 2),
   };
 }
 
@@ -37,14 +39,16 @@ function isAtFrameEdge({ x, y, w, h }: NormalizedBox): boolean {
 
 /** For the time between two consecutive strong detections. */
 export function getGapMarkers(startMs: number, endMs: number): ReviewMarker[] {
-  return endMs - startMs > MIN_MARKED_DURATION_MS
-    ? [createMarker('gapBridged', startMs + TRUSTED_DURATION_MS, endMs - TRUSTED_DURATION_MS)]
+  const gapMs = endMs - startMs;
+  const durationMs = clamp(gapMs - 2 * TRUSTED_DURATION_MS, 0, MAX_MARKER_DURATION_MS);
+  return gapMs > MIN_MARKED_DURATION_MS
+    ? [createMarker('gapBridged', startMs + gapMs / 2, durationMs)]
     : [];
 }
 
 /**
  * For the time between one end of a trajectory and the nearest strong detection. A face that begins
- * or ends for no visible cause is marked at that end. Otherwise only a long stretch is marked.
+ * or ends for no visible cause is always marked. Otherwise only a long stretch is.
  */
 export function getEndMarkers(
   reason: 'faceBegan' | 'faceEnded',
@@ -53,10 +57,23 @@ export function getEndMarkers(
 ): ReviewMarker[] {
   const offsetMs = timestampMs - strongDetectionMs;
   const isExplained = isAtShotBoundary || isAtFrameEdge(matchedBox);
-  if (isExplained && Math.abs(offsetMs) <= MIN_MARKED_DURATION_MS) {
+  // The mask of a face that leaves at an edge lasts for the match timeout, outside the frame.
+  const maxRoutineMs = isAtShotBoundary ? MIN_MARKED_DURATION_MS : TRUSTED_DURATION_MS;
+  if (isExplained && Math.abs(offsetMs) <= maxRoutineMs) {
     return [];
   }
-  const trustedMs = strongDetectionMs + clamp(offsetMs, -TRUSTED_DURATION_MS, TRUSTED_DURATION_MS);
-  const [startMs, endMs] = [Math.min(trustedMs, timestampMs), Math.max(trustedMs, timestampMs)];
-  return [createMarker(isExplained ? 'lowConfidence' : reason, startMs, endMs)];
+  const durationMs = clamp(Math.abs(offsetMs) - TRUSTED_DURATION_MS, 0, MAX_MARKER_DURATION_MS);
+  const centerMs = timestampMs - (Math.sign(offsetMs) * durationMs) / 2;
+  return [createMarker(isExplained ? 'lowConfidence' : reason, centerMs, durationMs)];
+}
+
+/** A crowd yields many faces that are detected only briefly. Each gets one marker at most. */
+export function condenseMarkers(
+  markers: ReviewMarker[],
+  firstDetectionMs: number,
+  lastDetectionMs: number,
+): ReviewMarker[] {
+  return markers.length > 0 && lastDetectionMs - firstDetectionMs < MAX_BRIEF_DURATION_MS
+    ? [createMarker('lowConfidence', firstDetectionMs)]
+    : markers;
 }
