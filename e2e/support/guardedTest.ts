@@ -25,7 +25,9 @@ export const test = baseTest.extend({
     };
     context.on('request', request => checkUrl(request.url()));
     context.on('page', page => page.on('websocket', socket => checkUrl(socket.url())));
-    context.on('weberror', error => violations.push(`Uncaught ${error.error().stack}`));
+    context.on('weberror', error =>
+      violations.push(`Uncaught ${error.error().stack || error.error().message}`),
+    );
     context.on('console', message => {
       const text = message.text();
       if (message.type() === 'error' && !HARMLESS_MESSAGES.some(pattern => pattern.test(text))) {
