@@ -116,27 +116,30 @@ export function createResumingMediaEngine(
   engine: MediaEngine,
   waitForForeground: WaitForForeground,
 ): MediaEngine {
+  const runWithRetry = <Result>(operation: () => Promise<Result>) =>
+    retryAfterInterruption(operation, waitForForeground);
+
   async function openVideoSession(options: VideoSessionOptions): Promise<VideoSession> {
     if (options.outputOptions) {
       return engine.openVideoSession(options);
     }
     const openAt = (minStartMs: number) =>
       engine.openVideoSession({ ...options, startMs: Math.max(options.startMs, minStartMs) });
-    const session = await retryAfterInterruption(() => openAt(options.startMs), waitForForeground);
+    const session = await runWithRetry(() => openAt(options.startMs));
     return new ResumingSession(session, openAt, waitForForeground);
   }
 
   return {
     ...engine,
+    probeVideo: sourcePath => runWithRetry(() => engine.probeVideo(sourcePath)),
+    decodePhoto: (sourcePath, maxLongSide) =>
+      runWithRetry(() => engine.decodePhoto(sourcePath, maxLongSide)),
     openVideoSession,
     async openFrameExtractor(options) {
-      const extractor = await engine.openFrameExtractor(options);
+      const extractor = await runWithRetry(() => engine.openFrameExtractor(options));
       return {
         extractFrame: (timestampMs, seekMode) =>
-          retryAfterInterruption(
-            () => extractor.extractFrame(timestampMs, seekMode),
-            waitForForeground,
-          ),
+          runWithRetry(() => extractor.extractFrame(timestampMs, seekMode)),
         closeExtractor: () => extractor.closeExtractor(),
       };
     },

@@ -39,12 +39,23 @@ function createPhone() {
       sessions.push(session);
       return session;
     },
-    openFrameExtractor: async () => ({
-      async extractFrame(timestampMs) {
-        throwIfInBackground();
-        return { timestampMs };
-      },
-    }),
+    async openFrameExtractor() {
+      throwIfInBackground();
+      return {
+        async extractFrame(timestampMs) {
+          throwIfInBackground();
+          return { timestampMs };
+        },
+      };
+    },
+    async probeVideo(sourcePath) {
+      throwIfInBackground();
+      return { sourcePath };
+    },
+    async decodePhoto(sourcePath, maxLongSide) {
+      throwIfInBackground();
+      return { sourcePath, width: maxLongSide };
+    },
   };
 
   const detector = {
@@ -195,6 +206,33 @@ test('repeats an interrupted extraction', async () => {
   await phone.enterForeground();
 
   expect(await frame).toEqual({ timestampMs: 100 });
+});
+
+test('opens an extractor that was requested in the background', async () => {
+  const phone = createPhone();
+  phone.enterBackground();
+  const opening = phone.engine.openFrameExtractor(OPTIONS);
+  await phone.enterForeground();
+
+  expect(await (await opening).extractFrame(100, 'exact')).toEqual({ timestampMs: 100 });
+});
+
+test('repeats an interrupted video probe', async () => {
+  const phone = createPhone();
+  phone.enterBackground();
+  const metadata = phone.engine.probeVideo('/clip.mov');
+  await phone.enterForeground();
+
+  expect(await metadata).toEqual({ sourcePath: '/clip.mov' });
+});
+
+test('repeats an interrupted photo decode', async () => {
+  const phone = createPhone();
+  phone.enterBackground();
+  const frame = phone.engine.decodePhoto('/photo.heic', 64);
+  await phone.enterForeground();
+
+  expect(await frame).toEqual({ sourcePath: '/photo.heic', width: 64 });
 });
 
 test('repeats a detection on the original pixels after the caller reused the buffer', async () => {
