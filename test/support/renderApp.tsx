@@ -1,9 +1,19 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { AppState, Modal, type AppStateStatus } from 'react-native';
 import { App } from '../../App';
 import { createTestServices, type TestServices } from '../fakes/createTestServices';
 
 type Name = string | RegExp;
+
+function getFrontmostModal() {
+  return screen.UNSAFE_queryAllByType(Modal).findLast(({ props }) => props.visible);
+}
+
+/** Queries for what a finger can reach: an open sheet or dialog blocks everything behind it. */
+export function getReachableQueries() {
+  const modal = getFrontmostModal();
+  return modal ? within(modal) : screen;
+}
 
 /** Launches the whole app, and resolves once the project list has loaded or failed to. */
 export async function renderApp(services: TestServices = createTestServices()) {
@@ -16,7 +26,9 @@ export async function renderApp(services: TestServices = createTestServices()) {
 
 /** Waits for an enabled control, presses it, and lets the promises that it started settle. */
 export async function press(name: Name, role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false });
+  const control = await waitFor(() =>
+    getReachableQueries().getByRole(role, { name, disabled: false }),
+  );
   // A handler's own promise is not awaited, because it can last as long as a job.
   await act(async () => void fireEvent.press(control));
 }
@@ -44,6 +56,5 @@ export async function changeAppState(status: AppStateStatus) {
 
 /** Android's back button while a sheet or a dialog is open: it goes to the frontmost modal. */
 export async function requestModalClose() {
-  const modal = screen.UNSAFE_getAllByType(Modal).findLast(({ props }) => props.visible);
-  await act(async () => modal?.props.onRequestClose());
+  await act(async () => getFrontmostModal()?.props.onRequestClose());
 }
