@@ -3,7 +3,7 @@ import type { AppServices } from '../services/interfaces';
 import { rootReducer } from './rootReducer';
 import type { StoreOptions, ThunkExtra } from './thunkTypes';
 
-/** Too large for the development checks, which would visit every keyframe on every action. */
+/** Too large for the development check, which would visit every keyframe on every action. */
 const UNCHECKED_STATE_PATHS = [
   'editor.effectSet',
   'editor.past',
@@ -30,9 +30,12 @@ export function createStore(services: AppServices, { getJobTitle }: StoreOptions
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument },
-        immutableCheck: { ignoredPaths: UNCHECKED_STATE_PATHS },
+        // Every slice is frozen by Immer, so a mutation throws without this check.
+        immutableCheck: false,
         serializableCheck: {
           ignoredPaths: UNCHECKED_STATE_PATHS,
+          // It measures wall time, and the default of 32 ms is one stall of a busy machine.
+          warnAfter: 500,
           ignoredActionPaths: ['payload.effectSet'],
         },
       }),

@@ -7,6 +7,7 @@ import { createTestServices } from '../fakes/createTestServices';
 import { createGate } from '../fakes/gate';
 import {
   drawStroke,
+  EXPORT_REQUEST,
   FACE_BOX,
   FACES_REQUEST,
   failWith,
@@ -46,6 +47,22 @@ describe('Auto Faces', () => {
     expect(getLabels(app)).toEqual(['Face 1', 'Face 2']);
     app.dispatch(undoEdit());
     expect(getLabels(app)).toEqual([]);
+  });
+
+  test('numbers a crowd consecutively', async () => {
+    const keyframes = [{ ...FACE_BOX, tMs: 0, confidence: 1 }];
+    const results = Array(45).fill({ startMs: 0, endMs: 100, keyframes, reviewMarkers: [] });
+    const faceAnalyzer = { analyzeFaces: async () => results };
+    const app = await launchEditor(createTestServices({ faceAnalyzer }));
+    await app.dispatch(startJob(FACES_REQUEST));
+    expect(getLabels(app)).toEqual(results.map((_, index) => `Face ${index + 1}`));
+  });
+
+  test('shows a failure to save its faces', async () => {
+    const app = await launchWithTwoFaces();
+    app.services.fileSystem.setFreeByteCount(0);
+    await app.dispatch(startJob(FACES_REQUEST));
+    expect(getToast(app)).toEqual({ kind: 'saveFailed', error: 'diskFull' });
   });
 
   test("starts from the user's default style", async () => {
@@ -230,6 +247,23 @@ describe('a failed job', () => {
     await app.dispatch(retryJob());
     expect(getLabels(app)).toEqual(['Pen 1', 'Face 1', 'Face 2']);
     expect(getToast(app)).toBeNull();
+  });
+
+  test('is dropped when the track that it would continue is removed', async () => {
+    const app = await launchEditor();
+    await app.dispatch(startJob(TARGET_REQUEST));
+    const effectId = app.getState().editor.selectedEffectId!;
+    app.services.objectTracker.setHook(failWith('interrupted'));
+    await app.dispatch(startJob({ ...TARGET_REQUEST, effectId }));
+    app.dispatch(undoEdit());
+    expect([getJob(app), getToast(app)]).toEqual([null, null]);
+  });
+
+  test('keeps its own toast on a disk that is too full to record the job', async () => {
+    const app = await launchEditor();
+    app.services.fileSystem.setFreeByteCount(0);
+    await app.dispatch(startJob(EXPORT_REQUEST));
+    expect(getToast(app)).toEqual({ kind: 'exportFailed', error: 'diskFull' });
   });
 
   test('is what a job that was killed with the app comes back as', async () => {

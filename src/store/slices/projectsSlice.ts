@@ -23,6 +23,7 @@ export const projectsSlice = createSlice({
     },
     projectListFailed(state) {
       state.status = 'failed';
+      state.summaries = [];
     },
     /** Drops the thumbnail of an edited project, which may show a face that is now covered. */
     projectChanged(state, { payload: project }: PayloadAction<Project>) {

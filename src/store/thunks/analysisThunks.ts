@@ -1,5 +1,6 @@
 import { addTrackedEffects, type CreationContext } from '../../domain/effectCreation';
 import { FACE_MARGIN_RATIO, TARGET_MARGIN_RATIO } from '../../domain/effectRules';
+import { throwIfAborted } from '../../domain/errors';
 import { findUnmatchedFaces } from '../../domain/faceMerge';
 import type { TargetJobRequest } from '../../domain/projectFileTypes';
 import { continueTrack } from '../../domain/trackEdits';
@@ -10,6 +11,9 @@ import { selectEffectSet } from '../selectors';
 import { editCommitted, effectSelected } from '../slices/editorSlice';
 import { toastShown } from '../slices/toastSlice';
 import type { AppThunk } from '../thunkTypes';
+
+/** Matching 300 faces against 300 rows in one step would block the thread for over 100 ms. */
+const FACE_BATCH_SIZE = 20;
 
 function getCreationContext(project: Project, { settings }: RootState): CreationContext {
   return {
@@ -22,19 +26,25 @@ function getCreationContext(project: Project, { settings }: RootState): Creation
 export type JobCompletion = AppThunk<void>;
 
 export function runFaceJob(project: Project, job: JobContext): AppThunk<Promise<JobCompletion>> {
-  return async (_dispatch, _getState, { services }) => {
+  return async (_dispatch, getState, { services }) => {
+    const before = selectEffectSet(getState());
+    const context = getCreationContext(project, getState());
     const results = await services.faceAnalyzer.analyzeFaces(project, job);
 
-    return (dispatch, getState) => {
-      const before = selectEffectSet(getState());
-      const newFaces = findUnmatchedFaces(before, results);
-      if (newFaces.length === 0) {
+    let effectSet = before;
+    for (let index = 0; index < results.length; index += FACE_BATCH_SIZE) {
+      const newFaces = findUnmatchedFaces(before, results.slice(index, index + FACE_BATCH_SIZE));
+      effectSet = addTrackedEffects(effectSet, 'face', newFaces, context);
+      await services.yieldToEventLoop();
+      throwIfAborted(job.signal);
+    }
+
+    return dispatch => {
+      if (effectSet.effects.length > before.effects.length) {
+        dispatch(editCommitted({ effectSet, editedAtMs: Date.now() }));
+      } else {
         dispatch(toastShown({ kind: results.length === 0 ? 'noFacesFound' : 'noNewFacesFound' }));
-        return;
       }
-      const context = getCreationContext(project, getState());
-      const effectSet = addTrackedEffects(before, 'face', newFaces, context);
-      dispatch(editCommitted({ effectSet, editedAtMs: Date.now() }));
     };
   };
 }

@@ -1,6 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { getErrorCode } from '../../domain/errors';
 import type { EffectSet } from '../../types/effect';
+import type { RootState } from '../rootReducer';
 import {
   selectCanEdit,
   selectCanRedo,
@@ -80,13 +81,21 @@ export function closeProject(projectId?: string): AppThunk {
   };
 }
 
+/** An export lacks every later edit, and a track that was deleted cannot be continued. */
+function isJobOutdated(state: RootState): boolean {
+  const request = selectJob(state)?.request;
+  if (request?.type === 'target' && request.effectId !== undefined) {
+    return !selectEffectSet(state).effects.some(({ id }) => id === request.effectId);
+  }
+  return request?.type === 'export';
+}
+
 function applyEdit(action: UnknownAction): AppThunk<void> {
   return (dispatch, getState) => {
-    if (selectJob(getState())?.type === 'export') {
-      // Share and Retry would hand out a file that lacks this edit.
+    dispatch(action);
+    if (isJobOutdated(getState())) {
       void dispatch(abandonJob());
     }
-    dispatch(action);
     void dispatch(saveOpenProject());
   };
 }

@@ -4,12 +4,13 @@ import type { JobRequest } from '../../services/interfaces';
 import type { ErrorCode } from '../../types/errors';
 import type { JobContext, JobType } from '../../types/job';
 import type { Project } from '../../types/project';
+import { selectEffectSet } from '../selectors';
 import { jobCompleted, jobFailed, jobProgressed } from '../slices/jobSlice';
 import { JOB_FAILURE_TOAST_KINDS, toastShown } from '../slices/toastSlice';
 import type { AppThunk } from '../thunkTypes';
 import { runFaceJob, runTargetJob, type JobCompletion } from './analysisThunks';
 import { runExportJob } from './exportThunks';
-import { saveOpenProject } from './saveThunks';
+import { saveOpenProject, savePendingJob } from './saveThunks';
 
 /** Bounds a job to 100 progress actions, however many frames it has. */
 const MIN_PROGRESS_STEP = 0.01;
@@ -60,10 +61,11 @@ export function runJob(
   request: JobRequest,
   signal: JobContext['signal'],
 ): AppThunk {
-  return async (dispatch, _getState, { services, getJobTitle }) => {
+  return async (dispatch, getState, { services, getJobTitle }) => {
     if (signal.aborted) {
       return;
     }
+    const effectSetBefore = selectEffectSet(getState());
     try {
       services.backgroundJob.startBackgroundJob(getJobTitle(request.type));
       const job = dispatch(createJobContext(signal));
@@ -81,7 +83,8 @@ export function runJob(
     if (!signal.aborted) {
       services.haptics.playImpact('medium');
       // The system may suspend the process as soon as the background job stops.
-      await dispatch(saveOpenProject());
+      const hasNewEffects = selectEffectSet(getState()) !== effectSetBefore;
+      await dispatch(hasNewEffects ? saveOpenProject() : savePendingJob());
     }
     services.backgroundJob.stopBackgroundJob();
   };

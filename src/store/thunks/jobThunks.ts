@@ -4,7 +4,7 @@ import { selectExportResult, selectIsJobRunning, selectJob, selectProject } from
 import { jobCancelled, jobDismissed, jobStarted } from '../slices/jobSlice';
 import type { AppThunk } from '../thunkTypes';
 import { failJob, runJob } from './jobRunner';
-import { saveOpenProject } from './saveThunks';
+import { savePendingJob } from './saveThunks';
 
 /** Removes the job from the state at once, in any state, and then deletes its export. */
 export function abandonJob(): AppThunk {
@@ -17,7 +17,7 @@ export function abandonJob(): AppThunk {
     pendingWork.jobController?.abort();
     dispatch(jobDismissed());
     if (wasRunning) {
-      void dispatch(saveOpenProject());
+      void dispatch(savePendingJob());
     }
     await pendingWork.jobRun;
     if (exportResult) {
@@ -55,7 +55,7 @@ export function startJob(request: JobRequest): AppThunk {
       dispatch(runJob(project, request, controller.signal)),
     );
     dispatch(jobStarted(project.id, request));
-    await Promise.all([dispatch(saveOpenProject()), pendingWork.jobRun]);
+    await Promise.all([dispatch(savePendingJob()), pendingWork.jobRun]);
   };
 }
 
@@ -67,7 +67,7 @@ export function cancelJob(): AppThunk {
     if (selectIsJobRunning(getState()) && !selectExportResult(getState())) {
       pendingWork.jobController?.abort();
       dispatch(jobCancelled());
-      await dispatch(saveOpenProject());
+      await dispatch(savePendingJob());
     }
     await jobRun;
   };
@@ -96,6 +96,6 @@ export function restoreInterruptedJob(projectId: string, request: JobRequest): A
   return dispatch => {
     dispatch(jobStarted(projectId, request));
     dispatch(failJob(request.type, 'interrupted'));
-    void dispatch(saveOpenProject());
+    void dispatch(savePendingJob());
   };
 }

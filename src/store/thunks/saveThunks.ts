@@ -1,3 +1,4 @@
+import { ignoreError } from '../../services/storage/ignoreError';
 import { selectStoredProject, selectToast } from '../selectors';
 import { projectChanged } from '../slices/projectsSlice';
 import { toastDismissed } from '../slices/toastSlice';
@@ -13,6 +14,16 @@ export function saveOpenProject(): AppThunk {
       await dispatch(
         runOrShowFailure('saveFailed', () => services.projectStore.saveProject(storedProject)),
       );
+    }
+  };
+}
+
+/** Records whether a job is running. A failure loses no edit, so it must not hide the job's toast. */
+export function savePendingJob(): AppThunk {
+  return async (_dispatch, getState, { services }) => {
+    const storedProject = selectStoredProject(getState());
+    if (storedProject) {
+      await services.projectStore.saveProject(storedProject).catch(ignoreError);
     }
   };
 }
