@@ -14,13 +14,21 @@ import { limitSize } from '../../../src/domain/geometry';
 import type { PhotoMetadata, PixelFrame } from '../../../src/types/media';
 import { getClockwiseRotation, runDecodingTool } from './tools';
 
-const HEIF_SIGNATURE = /^....ftyp(heic|heix|mif1|avif)/s;
-/** JPEG, PNG, GIF, WebP, BMP and TIFF. */
-const IMAGE_SIGNATURE = /^(\xff\xd8|\x89PNG|GIF8|RIFF....WEBP|BM|II\*|MM.\*)/s;
+interface EncodedImage {
+  bytes: Buffer;
+  inputArguments: string[];
+}
+
+/** FFmpeg's own detection trusts the extension, and rejects some JPEGs with a trailing video. */
+const IMAGE_FORMATS = [
+  { signature: /^\xff\xd8/, demuxer: 'jpeg_pipe' },
+  { signature: /^\x89PNG/, demuxer: 'png_pipe' },
+  { signature: /^GIF8/, demuxer: 'gif_pipe' },
+  { signature: /^RIFF....WEBP/s, demuxer: 'webp_pipe' },
+  { signature: /^BM/, demuxer: 'bmp_pipe' },
+  { signature: /^....ftyp(heic|heix|mif1|avif)/s, demuxer: 'png_pipe', convertFile: convertHeif },
+];
 const SIGNATURE_BYTE_COUNT = 12;
-const IMAGE_FORMATS = 'jpeg_pipe,png_pipe,apng,webp_pipe,bmp_pipe,tiff_pipe,gif,gif_pipe';
-/** Through a pipe, FFmpeg sees no extension to trust and no `%` to expand. */
-const INPUT_ARGUMENTS = ['-v', 'error', '-format_whitelist', IMAGE_FORMATS, '-i', 'pipe:0'];
 
 /** FFmpeg 5 cannot read HEIF, so libheif converts it to an upright PNG first. */
 function convertHeif(path: string): Buffer {
@@ -45,24 +53,29 @@ function readSignature(path: string): string {
   return signature.toString('latin1');
 }
 
-export function isPhotoFile(path: string): boolean {
-  const signature = readSignature(path);
-  return IMAGE_SIGNATURE.test(signature) || HEIF_SIGNATURE.test(signature);
+function findImageFormat(path: string) {
+  const header = existsSync(path) ? readSignature(path) : '';
+  return IMAGE_FORMATS.find(({ signature }) => signature.test(header));
 }
 
-function readImage(path: string): Buffer {
-  if (!existsSync(path) || !isPhotoFile(path)) {
+export function isPhotoFile(path: string): boolean {
+  return findImageFormat(path) !== undefined;
+}
+
+function readImage(path: string): EncodedImage {
+  const format = findImageFormat(path);
+  if (!format) {
     throw new AppError('unsupportedFile', `${path} is not a photo in a known format`);
   }
-  return HEIF_SIGNATURE.test(readSignature(path)) ? convertHeif(path) : readFileSync(path);
+  return {
+    bytes: format.convertFile?.(path) ?? readFileSync(path),
+    inputArguments: ['-v', 'error', '-f', format.demuxer, '-i', 'pipe:0'],
+  };
 }
 
-function probeImage(path: string, image: Buffer): PhotoMetadata {
-  const probeArguments = [
-    ...INPUT_ARGUMENTS,
-    ...'-of json -show_frames -read_intervals %+#1'.split(' '),
-  ];
-  const report = runDecodingTool(path, 'ffprobe', probeArguments, image);
+function probeImage(path: string, { bytes, inputArguments }: EncodedImage): PhotoMetadata {
+  const reportArguments = '-of json -show_frames -read_intervals %+#1'.split(' ');
+  const report = runDecodingTool(path, 'ffprobe', [...inputArguments, ...reportArguments], bytes);
   const frame = JSON.parse(report.toString()).frames?.[0];
   if (!frame) {
     throw new AppError('unsupportedFile', `${path} holds no picture`);
@@ -97,10 +110,10 @@ export function decodePhotoFile(path: string, maxLongSide: number): PixelFrame {
     '-xerror',
     '-err_detect',
     'explode',
-    ...INPUT_ARGUMENTS,
+    ...image.inputArguments,
     ...outputArguments,
   ];
-  const pixels = new Uint8Array(runDecodingTool(path, 'ffmpeg', decodeArguments, image));
+  const pixels = new Uint8Array(runDecodingTool(path, 'ffmpeg', decodeArguments, image.bytes));
   if (pixels.length !== width * height * 4) {
     throw new AppError('unsupportedFile', `${path} decodes to ${pixels.length} bytes`);
   }

@@ -14,7 +14,8 @@ export interface VideoEncoder {
 }
 
 const CODEC_ARGUMENTS = {
-  h264: '-c:v libx264 -preset veryfast',
+  // Past the standard's limit of 51, which phones keep to, x264 drops the picture for flat grey.
+  h264: '-c:v libx264 -preset veryfast -qmax 51',
   hevc: '-c:v libx265 -preset ultrafast -x265-params log-level=error:bframes=0 -tag:v hvc1',
 };
 /** The rate control of x264 refuses less. */
