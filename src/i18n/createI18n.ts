@@ -1,9 +1,14 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 import { createInstance, type i18n as I18n } from 'i18next';
+import { de } from './locales/de';
 import { en } from './locales/en';
+import { es } from './locales/es';
+import { ja } from './locales/ja';
+import { zh } from './locales/zh';
 
-export const RESOURCES = { en };
+/** `zh` is Simplified Chinese, and serves every Chinese tag. */
+export const RESOURCES = { de, en, es, ja, zh };
 
 /** `languageTags` are the device's BCP 47 tags, most preferred first. */
 export function createI18n(languageTags: string[]): I18n {

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 const BYTE_UNITS = ['KB', 'MB', 'GB', 'TB'];
+const NO_BREAK_SPACE = '\u00A0';
 
 /** 0:07. Rounds down, as a player's clock does. */
 export function formatDuration(durationMs: number): string {
@@ -31,7 +32,7 @@ export function createFormatters(languageTag: string, t: TFunction) {
       unitIndex += 1;
     }
     const numberFormat = unitIndex > 0 && value < 100 ? decimalFormat : integerFormat;
-    return `${numberFormat.format(value)} ${BYTE_UNITS[unitIndex]}`;
+    return `${numberFormat.format(value)}${NO_BREAK_SPACE}${BYTE_UNITS[unitIndex]}`;
   }
 
   /** "Today, 9:38", "Yesterday", "Jan 6" or "Dec 28, 2025". */

@@ -1,0 +1,53 @@
+import type { Translations } from '../../translationTypes';
+
+export const errors: Translations['errors'] = {
+  codes: {
+    unsupportedFile: 'Diese Datei lässt sich nicht öffnen',
+    diskFull: 'Auf diesem Telefon ist nicht genug Speicher frei.',
+    interrupted: 'Der Vorgang wurde unterbrochen. Lass Veilcut geöffnet und versuche es erneut.',
+    decoderUnavailable:
+      'Eine andere App nutzt den Videodecoder. Schließe sie und versuche es erneut.',
+    videoTooLong: 'Videos dürfen bis zu 10 Minuten lang sein. Kürze es zuerst.',
+    mediaTooLarge: 'Diese Auflösung ist zum Bearbeiten zu hoch.',
+    tooManyEffects: 'Dieses Projekt hat zu viele Effekte. Lösche zuerst einige.',
+    photoAccessDenied: 'Erlaube Veilcut in den Einstellungen den Zugriff auf Fotos.',
+    mediaMissing: 'Das Foto oder Video dieses Projekts fehlt.',
+    projectDamaged: 'Dieses Projekt ist beschädigt und lässt sich nicht öffnen.',
+    projectTooNew: 'Dieses Projekt braucht eine neuere Version von Veilcut.',
+    writeFailed: 'Die Datei konnte nicht geschrieben werden.',
+    renderFailed: 'Die Effekte konnten nicht gezeichnet werden.',
+    outputInvalid: 'Das Ergebnis war unvollständig und wurde verworfen.',
+    cameraFailed: 'Die Kamera reagiert nicht mehr. Versuche es erneut.',
+    unknown: 'Etwas ist schiefgelaufen. Versuche es erneut.',
+  },
+  toastTitles: {
+    importFailed: 'Import fehlgeschlagen',
+    cameraFailed: 'Kameraproblem',
+    playbackFailed: 'Wiedergabe fehlgeschlagen',
+    saveFailed: 'Noch nicht gesichert',
+    settingsSaveFailed: 'Einstellungen nicht gesichert',
+    deleteFailed: 'Löschen fehlgeschlagen',
+    editFailed: 'Änderung nicht übernommen',
+    facesFailed: 'Suche fehlgeschlagen',
+    targetFailed: 'Verfolgen fehlgeschlagen',
+    exportFailed: 'Export fehlgeschlagen',
+    shareFailed: 'Teilen fehlgeschlagen',
+    noFacesFound: 'Keine Gesichter gefunden',
+    noNewFacesFound: 'Keine neuen Gesichter gefunden',
+    recordingRecovered: 'Aufnahme wiederhergestellt',
+    recordingInterrupted: 'Aufnahme unterbrochen',
+    recordingLimitReached: 'Aufnahme beendet',
+  },
+  toastBodies: {
+    noFacesFound: 'Verdecke Übersehenes mit dem Stift.',
+    noNewFacesFound: 'Die Gesichter bleiben unverändert. Verdecke mehr mit dem Stift.',
+    recordingRecovered: 'Sie wurde abgebrochen und liegt jetzt bei deinen Projekten.',
+    recordingInterrupted: 'Alles bis zu diesem Moment bleibt erhalten.',
+    recordingLimitReached: 'Videos dürfen bis zu 10 Minuten lang sein.',
+  },
+  crash: {
+    title: 'Etwas ist schiefgelaufen',
+    body: 'Deine Projekte sind weiterhin auf diesem Telefon.',
+    action: 'Zu den Projekten',
+  },
+};

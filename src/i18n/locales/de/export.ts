@@ -1,0 +1,46 @@
+import type { Translations } from '../../translationTypes';
+
+export const exportSheet: Translations['export'] = {
+  titles: { photo: 'Foto exportieren', video: 'Video exportieren' },
+  export: 'Exportieren',
+  quality: 'Qualität',
+  modeDescriptions: { smart: 'Klein, sieht gleich aus', original: 'So gut wie die Quelle' },
+  photoFormat: 'JPEG in hoher Qualität',
+  dimensions: '{{width}} × {{height}} px',
+  estimate: '~{{size}}',
+  removeSound: 'Ton entfernen',
+  notes: {
+    nothingCovered: 'Nichts ist verdeckt',
+    visibleFaces_one: '{{count}} Gesicht bleibt sichtbar: {{labels}}',
+    visibleFaces_other: '{{count}} Gesichter bleiben sichtbar: {{labels}}',
+    disabledEffects_one: '{{count}} Effekt ist aus: {{labels}}',
+    disabledEffects_other: '{{count}} Effekte sind aus: {{labels}}',
+    reviewMoments_one: '{{count}} Stelle solltest du prüfen',
+    reviewMoments_other: '{{count}} Stellen solltest du prüfen',
+    review: 'Prüfen',
+    scaledDown: 'Verkleinert auf {{width}} × {{height}} px',
+    metadataRemoved: 'Ort und Kameradaten werden entfernt',
+    diskFull: 'Zu wenig Speicher. Der Export braucht {{required}}, frei sind {{free}}.',
+  },
+  uncoveredDialog: {
+    title: 'Nichts ist verdeckt',
+    body: 'Im Export sind alle Gesichter und Details zu sehen.',
+    confirm: 'Trotzdem exportieren',
+  },
+  running: { title: 'Wird exportiert…', hint: 'Lass Veilcut bis zum Ende geöffnet.' },
+  stopDialog: {
+    title: 'Export stoppen?',
+    body: 'In deiner Mediathek wird nichts gesichert. Deine Bearbeitung bleibt erhalten.',
+    confirm: 'Stoppen',
+    cancel: 'Weiter',
+  },
+  notSaved: { title: 'Nicht in der Mediathek' },
+  saved: {
+    title: 'In Mediathek gesichert',
+    preview: 'Die gesicherte Datei',
+    smaller: '{{size}}, {{percent}} kleiner als das Original',
+    hint: 'Prüfe es vor dem Teilen noch einmal.',
+    playbackFailed: 'Hier nicht abspielbar. Öffne es in deiner Mediathek.',
+    share: 'Teilen',
+  },
+};

@@ -1,0 +1,30 @@
+import type { Translations } from '../../translationTypes';
+
+export const common: Translations['common'] = {
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  delete: 'Eliminar',
+  done: 'Listo',
+  retry: 'Reintentar',
+  openSettings: 'Abrir Ajustes',
+  play: 'Reproducir',
+  pause: 'Pausar',
+  style: 'Estilo',
+  strength: 'Fuerza',
+  width: 'Grosor',
+  styles: { mosaic: 'Mosaico', blur: 'Borroso', solid: 'Sólido' },
+  mediaTypes: { photo: 'Foto', video: 'Vídeo' },
+  exportModes: { smart: 'Óptima (recomendada)', original: 'Calidad original' },
+  jobTitles: { faces: 'Buscando caras', target: 'Siguiendo el objeto', export: 'Exportando' },
+  today: 'Hoy, {{time}}',
+  yesterday: 'Ayer',
+  percent: '{{value}}\u00A0%',
+  timeRemaining: {
+    unknown: 'Calculando el tiempo…',
+    seconds_one: 'Queda {{count}} segundo aprox.',
+    seconds_other: 'Quedan unos {{count}} segundos',
+    minutes_one: 'Queda {{count}} minuto aprox.',
+    minutes_other: 'Quedan unos {{count}} minutos',
+  },
+};

@@ -1,0 +1,53 @@
+import type { Translations } from '../../translationTypes';
+
+export const errors: Translations['errors'] = {
+  codes: {
+    unsupportedFile: 'No se puede abrir este archivo',
+    diskFull: 'No hay espacio suficiente en este teléfono.',
+    interrupted: 'Se interrumpió. Mantén Veilcut abierto e inténtalo de nuevo.',
+    decoderUnavailable:
+      'Otra app está usando el decodificador de vídeo. Ciérrala e inténtalo de nuevo.',
+    videoTooLong: 'Los vídeos pueden durar hasta 10 minutos. Recórtalo primero.',
+    mediaTooLarge: 'La resolución es demasiado alta para editarla.',
+    tooManyEffects: 'Este proyecto tiene demasiados efectos. Elimina algunos.',
+    photoAccessDenied: 'Permite a Veilcut acceder a tus fotos en Ajustes.',
+    mediaMissing: 'Falta la foto o el vídeo de este proyecto.',
+    projectDamaged: 'Este proyecto está dañado y no se puede abrir.',
+    projectTooNew: 'Este proyecto necesita una versión más reciente de Veilcut.',
+    writeFailed: 'No se pudo escribir el archivo.',
+    renderFailed: 'No se pudieron dibujar los efectos.',
+    outputInvalid: 'El resultado estaba incompleto y se descartó.',
+    cameraFailed: 'La cámara dejó de funcionar. Inténtalo de nuevo.',
+    unknown: 'Algo salió mal. Inténtalo de nuevo.',
+  },
+  toastTitles: {
+    importFailed: 'Error al importar',
+    cameraFailed: 'Problema con la cámara',
+    playbackFailed: 'Error al reproducir',
+    saveFailed: 'Tus cambios aún no se guardaron',
+    settingsSaveFailed: 'No se guardaron los ajustes',
+    deleteFailed: 'Error al eliminar',
+    editFailed: 'No se aplicó el cambio',
+    facesFailed: 'Error al buscar caras',
+    targetFailed: 'Error al seguir el objeto',
+    exportFailed: 'Error al exportar',
+    shareFailed: 'Error al compartir',
+    noFacesFound: 'No se encontraron caras',
+    noNewFacesFound: 'No hay caras nuevas',
+    recordingRecovered: 'Grabación recuperada',
+    recordingInterrupted: 'Grabación interrumpida',
+    recordingLimitReached: 'Grabación detenida',
+  },
+  toastBodies: {
+    noFacesFound: 'Usa el Pincel para cubrir lo que falte.',
+    noNewFacesFound: 'Las caras no cambiaron. Usa el Pincel para cubrir más.',
+    recordingRecovered: 'Se cortó antes de tiempo y ya está en tus proyectos.',
+    recordingInterrupted: 'Se conserva todo hasta ese momento.',
+    recordingLimitReached: 'Los vídeos pueden durar hasta 10 minutos.',
+  },
+  crash: {
+    title: 'Algo salió mal',
+    body: 'Tus proyectos siguen en este teléfono.',
+    action: 'Volver a los proyectos',
+  },
+};

@@ -1,0 +1,46 @@
+import type { Translations } from '../../translationTypes';
+
+export const exportSheet: Translations['export'] = {
+  titles: { photo: 'Exportar foto', video: 'Exportar vídeo' },
+  export: 'Exportar',
+  quality: 'Calidad',
+  modeDescriptions: { smart: 'Pesa poco y se ve igual', original: 'Igual que el original' },
+  photoFormat: 'JPEG de alta calidad',
+  dimensions: '{{width}} × {{height}} px',
+  estimate: '~{{size}}',
+  removeSound: 'Quitar el sonido',
+  notes: {
+    nothingCovered: 'No hay nada cubierto',
+    visibleFaces_one: '{{count}} cara queda visible: {{labels}}',
+    visibleFaces_other: '{{count}} caras quedan visibles: {{labels}}',
+    disabledEffects_one: '{{count}} efecto desactivado: {{labels}}',
+    disabledEffects_other: '{{count}} efectos desactivados: {{labels}}',
+    reviewMoments_one: 'Conviene revisar {{count}} momento',
+    reviewMoments_other: 'Conviene revisar {{count}} momentos',
+    review: 'Revisar',
+    scaledDown: 'Se reduce a {{width}} × {{height}} px',
+    metadataRemoved: 'Se quitan la ubicación y los datos de cámara',
+    diskFull: 'Falta espacio. La exportación necesita {{required}} y hay {{free}} libres.',
+  },
+  uncoveredDialog: {
+    title: 'No hay nada cubierto',
+    body: 'Se verán todas las caras y todos los detalles.',
+    confirm: 'Exportar igualmente',
+  },
+  running: { title: 'Exportando…', hint: 'Mantén Veilcut abierto hasta que termine.' },
+  stopDialog: {
+    title: '¿Detener la exportación?',
+    body: 'No se guarda nada en tu galería. Tus cambios se conservan.',
+    confirm: 'Detener',
+    cancel: 'Continuar',
+  },
+  notSaved: { title: 'No se guardó en tu galería' },
+  saved: {
+    title: 'Guardado en tu galería',
+    preview: 'El archivo guardado',
+    smaller: '{{size}}, un {{percent}} menos que el original',
+    hint: 'Revísalo una vez más antes de compartir.',
+    playbackFailed: 'No se puede reproducir aquí. Ábrelo en tu galería.',
+    share: 'Compartir',
+  },
+};
