@@ -9,17 +9,24 @@ import { openVideoInput, throwUnsupportedFile } from './videoInput';
 import { openExtractorBackend, openSessionBackend } from './webCodecsBackends';
 
 const SOURCE_CODECS: Record<string, SourceCodec | undefined> = { avc: 'h264', hevc: 'hevc' };
+const DURATION_TOLERANCE_SECONDS = 0.5;
 
 async function probeVideo(blob: Blob): Promise<VideoMetadata> {
   const { videoTrack, audioTrack, closeInput } = await openVideoInput(blob);
   try {
+    // mediabunny reads a file that was cut short as a shorter one. Its header tells them apart.
+    const seconds = await videoTrack.computeDuration();
+    const headerSeconds = (await videoTrack.getDurationFromMetadata()) ?? seconds;
+    if (seconds < headerSeconds - DURATION_TOLERANCE_SECONDS) {
+      throw new Error(`It ends after ${seconds} s, and its header states ${headerSeconds} s`);
+    }
     const videoStats = await videoTrack.computePacketStats();
     const audioStats = await audioTrack?.computePacketStats();
     return {
       width: await videoTrack.getDisplayWidth(),
       height: await videoTrack.getDisplayHeight(),
       rotation: await videoTrack.getRotation(),
-      durationMs: (await videoTrack.computeDuration()) * 1000,
+      durationMs: seconds * 1000,
       frameRate: videoStats.averagePacketRate,
       codec: SOURCE_CODECS[String(await videoTrack.getCodec())] ?? 'other',
       videoBitrate: videoStats.averageBitrate,
