@@ -7,8 +7,8 @@ import type { MediaEngine } from '../interfaces';
 /** Keyframe times are whole milliseconds, so two visited frames must not round to the same one. */
 const MIN_FRAME_INTERVAL_MS = 1;
 /** About 30 frames at 960x540. Each chunk costs a seek, which decodes from the last sync frame. */
-export const MAX_CHUNK_BYTE_COUNT = 64_000_000;
-const MAX_CHUNK_FRAME_COUNT = 60;
+const MAX_CHUNK_BYTE_COUNT = 64_000_000;
+export const MAX_CHUNK_FRAME_COUNT = 60;
 
 export interface FrameTraversal {
   mediaEngine: Pick<MediaEngine, 'openVideoSession'>;
