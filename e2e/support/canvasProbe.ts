@@ -49,8 +49,12 @@ export async function setSlider(
   );
 }
 
-export async function createCanvasProbe(page: Page, media: Size): Promise<CanvasProbe> {
-  const canvas = await getStableBounds(getCanvas(page));
+export async function createCanvasProbe(
+  page: Page,
+  media: Size,
+  canvasLocator = getCanvas(page),
+): Promise<CanvasProbe> {
+  const canvas = await getStableBounds(canvasLocator);
   const scale = Math.min(canvas.w / media.width, canvas.h / media.height);
   const getPagePoint = (mediaX: number, mediaY: number) => ({
     x: canvas.x + canvas.w / 2 + (mediaX - media.width / 2) * scale,
