@@ -9,13 +9,14 @@ import {
 import type { Checkpoint, Observation, Sample } from './types';
 
 /** A face with no match for this long has left the frame or is hidden. */
-export const MATCH_TIMEOUT_MS = 500;
+const MATCH_TIMEOUT_MS = 500;
 /** The tracker alone may carry a face this long, plus the next constant for each detection. */
-const BASE_TRACKING_DURATION_MS = 2000;
+const BASE_TRACKING_DURATION_MS = 1500;
 /** So a real face stays covered while it is turned away, and a false detection does not stay. */
 const TRACKING_DURATION_PER_DETECTION_MS = 500;
 /** Velocity is extrapolated this far at most, because heads soon change direction. */
 const MAX_EXTRAPOLATION_MS = 200;
+/** Weight of the newest displacement. The rest damps the detector's jitter. */
 const VELOCITY_WEIGHT = 0.7;
 /** A tracker box that overlaps another person's detection this much has jumped to that person. */
 const MIN_CAPTURED_IOU = 0.5;
@@ -23,7 +24,7 @@ const MIN_CAPTURED_IOU = 0.5;
 const TRACKED_GROWTH_PER_SECOND = 1;
 const MAX_TRACKED_GROWTH = 0.3;
 /** The same, in addition, for each second since the last match of any kind. */
-const PREDICTED_GROWTH_PER_SECOND = 1.5;
+const PREDICTED_GROWTH_PER_SECOND = 1;
 /** A detector that is unsure of a face is also unsure of its outline. */
 const WEAK_DETECTION_GROWTH = 0.25;
 /** A weaker detection continues a trajectory and starts none. */
@@ -97,9 +98,11 @@ export function distrustTracker(follower: Follower): void {
   follower.maxUndetectedMs = 0;
 }
 
-export function hasTimedOut({ lastMatch }: Follower, timestampMs: number): boolean {
-  // Half a millisecond absorbs the rounding of timestamps that are exactly the timeout apart.
-  return Math.abs(timestampMs - lastMatch.timestampMs) > MATCH_TIMEOUT_MS + 0.5;
+/** It takes a missed sample: a time-lapse or a screen recording can hold one frame for seconds. */
+export function hasTimedOut({ latest, lastMatch }: Follower, timestampMs: number): boolean {
+  // Rounded, so that samples exactly the timeout apart are not lost to floating-point error.
+  const unmatchedMs = Math.round(Math.abs(timestampMs - lastMatch.timestampMs));
+  return latest.source === 'predicted' && unmatchedMs > MATCH_TIMEOUT_MS;
 }
 
 /** The share by which a mask is enlarged `durationMs` away from the nearest detection. */
@@ -136,7 +139,10 @@ export async function trackFace(
     }
   }
 
-  const unmatchedMs = Math.abs(timestampMs - follower.lastMatch.timestampMs);
+  const unmatchedMs = Math.min(
+    Math.abs(timestampMs - follower.lastMatch.timestampMs),
+    MATCH_TIMEOUT_MS,
+  );
   const box = predictBox(follower, timestampMs);
   const extent = scaleBox(box, 1 + growth + (PREDICTED_GROWTH_PER_SECOND * unmatchedMs) / 1000);
   return { timestampMs, box, source: 'predicted', confidence: 0, extent };

@@ -1,7 +1,8 @@
 import { sliceKeyframes } from '../../domain/keyframes';
 import type { TrackingResult } from '../../types/effect';
 import { createMarker } from './reviewMarkers';
-import type { IdentitySplit, Trajectory } from './trajectory';
+import type { Trajectory } from './trajectory';
+import type { Checkpoint } from './types';
 
 /** The first whole millisecond of a span that leaves out the frame at `timestampMs`. */
 export function getStartAfter(timestampMs: number): number {
@@ -13,21 +14,17 @@ export function getEndBefore(timestampMs: number): number {
   return Math.floor(timestampMs) - 1;
 }
 
-/** A split separates nobody unless the face was detected on both sides of it. */
-function separatesDetections(trajectory: Trajectory, split: IdentitySplit): boolean {
-  const lastDetectionMs = trajectory.follower.lastDetection.timestampMs;
-  return (
-    trajectory.firstDetectionMs <= split.startMs &&
-    (split.isCrossing ? lastDetectionMs > split.startMs : lastDetectionMs >= split.endMs)
-  );
-}
-
 /**
  * Divides a flushed trajectory into one result for each identity. The results on both sides of a
  * split cover its whole span, so whoever is there stays masked when either one is switched off.
  */
-export function divideIntoIdentities(trajectory: Trajectory, endMs: number): TrackingResult[] {
-  const splits = trajectory.splits.filter(split => separatesDetections(trajectory, split));
+export async function divideIntoIdentities(
+  trajectory: Trajectory,
+  endMs: number,
+  checkpoint: Checkpoint,
+): Promise<TrackingResult[]> {
+  const lastDetectionMs = trajectory.follower.lastDetection.timestampMs;
+  const splits = trajectory.splits.filter(split => lastDetectionMs >= split.minDetectionMs);
   const crossingMarkers = splits
     .filter(split => split.isCrossing)
     .map(split =>
@@ -39,14 +36,20 @@ export function divideIntoIdentities(trajectory: Trajectory, endMs: number): Tra
 
   const startTimes = [trajectory.startMs, ...splits.map(split => getStartAfter(split.startMs))];
   const endTimes = [...splits.map(split => Math.min(getEndBefore(split.endMs), endMs)), endMs];
-  return startTimes.map((startMs, index) => ({
-    startMs,
-    endMs: endTimes[index],
-    keyframes: sliceKeyframes(trajectory.keyframes, startMs, endTimes[index]),
-    reviewMarkers: markers.filter(
-      marker => marker.startMs >= startMs && marker.startMs < (startTimes[index + 1] ?? Infinity),
-    ),
-  }));
+  const results: TrackingResult[] = [];
+  for (const [index, startMs] of startTimes.entries()) {
+    const nextStartMs = startTimes[index + 1] ?? Infinity;
+    results.push({
+      startMs,
+      endMs: endTimes[index],
+      keyframes: sliceKeyframes(trajectory.keyframes, startMs, endTimes[index]),
+      reviewMarkers: markers.filter(
+        marker => marker.startMs >= startMs && marker.startMs < nextStartMs,
+      ),
+    });
+    await checkpoint();
+  }
+  return results;
 }
 
 /** By start time, and then from left to right. */

@@ -116,7 +116,12 @@ export async function addDetection(
     timestampMs - lastDetectionMs > MAX_IDENTITY_GAP_MS ||
     hasAppearanceChanged(trajectory, detection, sample.frame);
   if (isNewPerson) {
-    addSplit(trajectory, { startMs: lastDetectionMs, endMs: timestampMs, isCrossing: false });
+    addSplit(trajectory, {
+      startMs: lastDetectionMs,
+      endMs: timestampMs,
+      minDetectionMs: timestampMs,
+      isCrossing: false,
+    });
   }
   updateAppearanceModel(appearanceModel, detection.appearance, isNewPerson);
 
@@ -135,7 +140,8 @@ export function endTrajectory(
   trajectory: Trajectory,
   endMs: number,
   isAtShotBoundary: boolean,
-): TrackingResult[] {
+  checkpoint: Checkpoint,
+): Promise<TrackingResult[]> {
   const { follower, reviewMarkers, firstDetectionMs, lastStrongDetectionMs } = trajectory;
   const end = { timestampMs: endMs, matchedBox: follower.lastMatch.box, isAtShotBoundary };
   reviewMarkers.push(...getEndMarkers('faceEnded', end, lastStrongDetectionMs));
@@ -145,5 +151,5 @@ export function endTrajectory(
     lastStrongDetectionMs,
   );
   flushObservations(trajectory, 0);
-  return divideIntoIdentities(trajectory, endMs);
+  return divideIntoIdentities(trajectory, endMs, checkpoint);
 }

@@ -2,6 +2,7 @@ import { FACE_MARGIN_RATIO } from '../../domain/effectRules';
 import { addMargin, getBoxCenter, interpolateBox, uniteBoxes } from '../../domain/geometry';
 import type { Keyframe } from '../../types/effect';
 import type { NormalizedBox } from '../../types/geometry';
+import { centerBoxAt } from './boxMotion';
 import type { Observation } from './types';
 
 /** A keyframe depends on this many observations on each side. */
@@ -33,7 +34,7 @@ function coverMotion(boxes: NormalizedBox[]): NormalizedBox[] {
 function extrapolateBox(box: NormalizedBox, neighbor = box): NormalizedBox {
   const from = getBoxCenter(neighbor);
   const to = getBoxCenter(box);
-  return { ...box, x: box.x + to.x - from.x, y: box.y + to.y - from.y };
+  return centerBoxAt(box, { x: 2 * to.x - from.x, y: 2 * to.y - from.y });
 }
 
 /** Fills in an edge that dips for one sample. No edge ever moves inward. */

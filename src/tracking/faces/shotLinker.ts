@@ -18,7 +18,7 @@ import type { Checkpoint, Sample } from './types';
 export interface ShotLinker {
   /** Samples come in playback order. `frame` is not retained. */
   addSample(frame: PixelFrame, faces: DetectedFace[]): Promise<void>;
-  /** Gives every face a new identity after a dissolve between these times. */
+  /** Gives the faces from before a dissolve new identities after it. */
   addDissolve(startMs: number, endMs: number): void;
   /** Faces that are still followed stay masked up to `endMs`, an integer. */
   finishShot(endMs: number): Promise<TrackingResult[]>;
@@ -37,9 +37,8 @@ export function createShotLinker(
     const timedOut = trajectories.filter(({ follower }) => hasTimedOut(follower, timestampMs));
     trajectories = trajectories.filter(trajectory => !timedOut.includes(trajectory));
     for (const trajectory of timedOut) {
-      await checkpoint();
       const endMs = Math.ceil(trajectory.follower.latest.timestampMs);
-      results.push(...endTrajectory(trajectory, endMs, false));
+      results.push(...(await endTrajectory(trajectory, endMs, false, checkpoint)));
     }
   }
 
@@ -55,9 +54,10 @@ export function createShotLinker(
     }
     // An exchange shows on this sample or on the next one, which comes about as much later.
     const startMs = previousFrame.timestampMs;
-    const endMs = startMs + 2 * (sample.frame.timestampMs - startMs);
+    const minDetectionMs = sample.frame.timestampMs;
+    const endMs = startMs + 2 * (minDetectionMs - startMs);
     for (const trajectory of matches.ambiguousPairs.flat()) {
-      addSplit(trajectory, { startMs, endMs, isCrossing: true });
+      addSplit(trajectory, { startMs, endMs, minDetectionMs, isCrossing: true });
     }
   }
 
@@ -97,16 +97,17 @@ export function createShotLinker(
 
   function addDissolve(startMs: number, endMs: number): void {
     history.dropSamplesBefore(startMs);
-    for (const trajectory of trajectories) {
-      addSplit(trajectory, { startMs, endMs, isCrossing: false });
+    for (const trajectory of trajectories.filter(
+      ({ firstDetectionMs }) => firstDetectionMs <= startMs,
+    )) {
+      addSplit(trajectory, { startMs, endMs, minDetectionMs: endMs, isCrossing: false });
       distrustTracker(trajectory.follower);
     }
   }
 
   async function finishShot(endMs: number): Promise<TrackingResult[]> {
     for (const trajectory of trajectories) {
-      await checkpoint();
-      results.push(...endTrajectory(trajectory, endMs, true));
+      results.push(...(await endTrajectory(trajectory, endMs, true, checkpoint)));
     }
     return results;
   }

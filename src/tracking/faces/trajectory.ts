@@ -8,13 +8,15 @@ import type { Observation } from './types';
 
 /** Observations become keyframes in batches of this size, so a long trajectory has no long step. */
 const FLUSH_BATCH_SIZE = 60;
-/** Uncertain spans closer than this are one event, and give one split. */
-const MAX_SPLIT_MERGE_GAP_MS = 500;
+/** Two heads that pass each other overlap on and off. Within this time it is one crossing. */
+const MAX_CROSSING_PAUSE_MS = 500;
 
 /** Between these times, both exclusive, the trajectory may have passed to another person. */
 export interface IdentitySplit {
   startMs: number;
   endMs: number;
+  /** Unless the face is detected at or after this time, there is no second person to separate. */
+  minDetectionMs: number;
   isCrossing: boolean;
 }
 
@@ -37,17 +39,19 @@ export interface Trajectory {
   reviewMarkers: ReviewMarker[];
 }
 
-/** Splits must be added in order of `endMs`. */
+/** Merges `split` with the earlier splits that it overlaps. */
 export function addSplit({ splits }: Trajectory, split: IdentitySplit): void {
   const merged = { ...split };
   while (splits.length > 0) {
     const previous = splits[splits.length - 1];
-    if (merged.startMs - previous.endMs > MAX_SPLIT_MERGE_GAP_MS) {
+    const maxPauseMs = split.isCrossing && previous.isCrossing ? MAX_CROSSING_PAUSE_MS : 0;
+    if (merged.startMs >= previous.endMs + maxPauseMs) {
       break;
     }
     splits.pop();
     merged.startMs = Math.min(merged.startMs, previous.startMs);
     merged.endMs = Math.max(merged.endMs, previous.endMs);
+    merged.minDetectionMs = Math.min(merged.minDetectionMs, previous.minDetectionMs);
     merged.isCrossing ||= previous.isCrossing;
   }
   splits.push(merged);
@@ -57,7 +61,10 @@ export function shouldFlush({ observations }: Trajectory): boolean {
   return observations.length >= MAX_HISTORY_SAMPLE_COUNT + FLUSH_BATCH_SIZE;
 }
 
-/** Turns the observations into keyframes, except the last `keptCount`. */
+/**
+ * Turns the observations into keyframes, except the last `keptCount`. Those stay, after the flushed
+ * ones that their own keyframes will depend on.
+ */
 export function flushObservations(trajectory: Trajectory, keptCount: number): void {
   const { observations, keyframes } = trajectory;
   const flushedCount = observations.length - keptCount;

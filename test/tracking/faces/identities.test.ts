@@ -58,6 +58,44 @@ test('an identity ends within 0.5 s of its last match', async () => {
   expect(result.endMs).toBeLessThanOrEqual(1500);
 });
 
+test('a face keeps its identity when frames are more than 0.5 s apart', async () => {
+  const people = [createStillPerson(0, 5000)];
+
+  expect(await analyzeScene({ durationMs: 5000, frameRate: 1, people })).toHaveLength(1);
+});
+
+test('a face that was undetected for many seconds gets a new identity', async () => {
+  const person = {
+    getBox: () => CENTER_BOX,
+    getConfidence: (timestampMs: number) => (isBetween(timestampMs, 2000, 7000) ? 0 : 1),
+  };
+
+  expect(await analyzeScene({ durationMs: 8000, frameRate: 5, people: [person] })).toHaveLength(2);
+});
+
+test('a detection box that jitters on a still face keeps one identity', async () => {
+  const results = await analyzeScene({
+    durationMs: 1000,
+    people: [createStillPerson(0, 1000)],
+    getDetections: timestampMs => [
+      { ...createFaceBox(timestampMs < 500 ? 0.5 : 0.56), confidence: 1 },
+    ],
+  });
+
+  expect(results).toHaveLength(1);
+});
+
+test('a stranger who briefly replaces a face stays masked when that face is uncovered', async () => {
+  const stranger = createStillPerson(500, 800, 1);
+  const people = [createStillPerson(0, 500), stranger, createStillPerson(800, 1500)];
+  const scene = { durationMs: 1500, people };
+
+  const remainingRows = uncoverRowsAt(await analyzeScene(scene), CENTER_BOX, 0);
+  const results = uncoverRowsAt(remainingRows, CENTER_BOX, 1450);
+
+  expect(findExposedFrames(scene, stranger, results)).toEqual([]);
+});
+
 test('weak detections start no identity', async () => {
   const person = { getBox: () => CENTER_BOX, getConfidence: () => 0.3 };
 
