@@ -18,6 +18,7 @@ const USAGE_KEYS = [
 
 /** `undefined` requires the key to be absent. */
 const EXPECTED_INFO = {
+  CFBundleLocalizations: LANGUAGES,
   // Either would show the unmasked sources in the Files app or in Finder.
   UIFileSharingEnabled: undefined,
   LSSupportsOpeningDocumentsInPlace: undefined,
