@@ -1,5 +1,4 @@
 import { parseArgs, type ParseArgsConfig } from 'node:util';
-import { MIN_BOX_SIDE_NORM } from '../../src/config/limits';
 import { FULL_FRAME, getIntersectionArea } from '../../src/domain/geometry';
 import type { NormalizedBox } from '../../src/types/geometry';
 
@@ -37,6 +36,7 @@ export function parseConfidence(text: string): number {
   return confidence;
 }
 
+/** The editor's minimum for a drawn box does not apply: a benchmark's labels can be smaller. */
 export function parseBox(text: string): NormalizedBox {
   const numbers = text.split(',').map(parseNumber);
   const [x, y, w, h] = numbers;
@@ -44,11 +44,8 @@ export function parseBox(text: string): NormalizedBox {
   if (numbers.length !== 4 || !numbers.every(number => Math.abs(number) <= 1)) {
     throw new Error(`--box is "${text}", expected x,y,w,h as shares of the frame from 0 to 1`);
   }
-  if (Math.min(w, h) < MIN_BOX_SIDE_NORM) {
-    throw new Error(`--box is ${w} by ${h}, and each side must be at least ${MIN_BOX_SIDE_NORM}`);
-  }
   if (getIntersectionArea(box, FULL_FRAME) === 0) {
-    throw new Error(`--box "${text}" lies outside the frame`);
+    throw new Error(`--box "${text}" covers no part of the frame`);
   }
   return box;
 }

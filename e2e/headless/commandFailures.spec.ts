@@ -39,7 +39,7 @@ for (const [description, effects, expectedText] of [
   });
 }
 
-for (const box of ['0.1,0.1,0.2', '100,50,40,40', '0.1,0.1,0.01,0.5']) {
+for (const box of ['0.1,0.1,0.2', '100,50,40,40', '0.1,0.1,-0.2,0.5']) {
   test(`--box ${box} is refused`, () => {
     expectFailure(
       ['track-target', createVideo(), '--box', box, '--output', getTestPath('out.json')],

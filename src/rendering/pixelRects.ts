@@ -59,7 +59,12 @@ export function isEmptyRect(rect: PixelRect): boolean {
 }
 
 export function hasOverlap(first: PixelRect, second: PixelRect): boolean {
-  return !isEmptyRect(intersectRects(first, second));
+  return (
+    first.left < second.left + second.width &&
+    second.left < first.left + first.width &&
+    first.top < second.top + second.height &&
+    second.top < first.top + first.height
+  );
 }
 
 export function uniteRects(first: PixelRect, second: PixelRect): PixelRect {
