@@ -16,7 +16,7 @@ const RECENT_DISSIMILARITY_WEIGHT = 0.3;
 /** Lengths in samples of the dissolves looked for: about 0.4 s and 1 s at 15 samples a second. */
 const DISSOLVE_SAMPLE_COUNTS = [6, 16];
 /** The middle of a dissolve is a blend of its ends. The middle of a movement is not. */
-const MAX_BLEND_DISSIMILARITY_RATIO = 0.06;
+const MAX_BLEND_DISSIMILARITY_RATIO = 0.08;
 
 export type SceneChange = { type: 'cut' } | { type: 'dissolve'; startMs: number };
 

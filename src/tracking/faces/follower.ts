@@ -93,11 +93,6 @@ export function advanceFollower(follower: Follower, observation: Observation): v
   }
 }
 
-/** After a dissolve, the tracker may have learned whatever took the place of the face. */
-export function distrustTracker(follower: Follower): void {
-  follower.maxUndetectedMs = 0;
-}
-
 /** It takes a missed sample: a time-lapse or a screen recording can hold one frame for seconds. */
 export function hasTimedOut({ latest, lastMatch }: Follower, timestampMs: number): boolean {
   // Rounded, so that samples exactly the timeout apart are not lost to floating-point error.

@@ -135,6 +135,17 @@ export async function addDetection(
   addObservation(trajectory, observation);
 }
 
+/** A dissolve is recognized only at its end, after the tracker has already learned its way through. */
+export function applyDissolve(trajectory: Trajectory, startMs: number, endMs: number): void {
+  if (trajectory.firstDetectionMs <= startMs) {
+    addSplit(trajectory, { startMs, endMs, minDetectionMs: endMs, isCrossing: false });
+    trajectory.follower.maxUndetectedMs = 0;
+  } else if (trajectory.startMs < startMs) {
+    // A face of the new shot was followed backward into the old one.
+    trajectory.startMs = Math.floor(startMs);
+  }
+}
+
 /** `endMs` is an integer: the last time that the mask covers. */
 export function endTrajectory(
   trajectory: Trajectory,

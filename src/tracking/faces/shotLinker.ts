@@ -1,10 +1,11 @@
 import type { TrackingResult } from '../../types/effect';
 import type { DetectedFace, PixelFrame } from '../../types/media';
 import { sampleAppearance } from './appearance';
-import { distrustTracker, hasTimedOut, isStrong } from './follower';
+import { hasTimedOut, isStrong } from './follower';
 import {
   addDetection,
   addObservation,
+  applyDissolve,
   endTrajectory,
   type ShotContext,
   startTrajectory,
@@ -97,12 +98,7 @@ export function createShotLinker(
 
   function addDissolve(startMs: number, endMs: number): void {
     history.dropSamplesBefore(startMs);
-    for (const trajectory of trajectories.filter(
-      ({ firstDetectionMs }) => firstDetectionMs <= startMs,
-    )) {
-      addSplit(trajectory, { startMs, endMs, minDetectionMs: endMs, isCrossing: false });
-      distrustTracker(trajectory.follower);
-    }
+    trajectories.forEach(trajectory => applyDissolve(trajectory, startMs, endMs));
   }
 
   async function finishShot(endMs: number): Promise<TrackingResult[]> {
