@@ -29,7 +29,7 @@ test('faces on a portrait video', async ({ app, page }) => {
   await app.tap(editor.faces.find);
   await app.capture('faces-failed');
   await app.setFaults('slow=faces');
-  await page.getByRole('button', { name: common.retry }).first().tap();
+  await app.tap(editor.faces.find);
   await app.capture('faces-running');
   await app.tap(common.back);
   await app.capture('faces-leave');
@@ -78,7 +78,7 @@ test('a target on a landscape video', async ({ app, page }) => {
 
   // Bare sky has nothing to follow.
   await app.tap(editor.tools.target, 'tab');
-  await touch.dragFinger(...canvas.getCorners({ x: CAR_SCENE.width / 2, y: 4, w: 40, h: 24 }));
+  await touch.dragFinger(...canvas.getCorners({ x: CAR_SCENE.width / 2, y: 30, w: 80, h: 60 }));
   await app.tap(editor.target.track);
   await app.getControl(editor.select.trackBackward).waitFor({ timeout: 0 });
   await app.tap(editor.review.next);

@@ -7,5 +7,8 @@ export function useSpanLabel(): (span: Pick<Effect, 'startMs' | 'endMs'>) => str
   const { t } = useTranslation('editor');
   const { formatDuration } = useFormatters();
   return ({ startMs, endMs }) =>
-    t('list.span', { start: formatDuration(startMs), end: formatDuration(endMs) });
+    t('list.span', {
+      start: formatDuration(startMs),
+      end: formatDuration(Math.round(endMs / 1000) * 1000),
+    });
 }

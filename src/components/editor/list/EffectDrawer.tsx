@@ -2,7 +2,12 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { editorSizes } from '../../../config/editorTheme';
 import { colors, motion, radii, sizes, spacing } from '../../../config/theme';
@@ -66,6 +71,11 @@ export function EffectDrawer({ defaultListHeight, expandedListHeight }: EffectDr
       height.set(withSpring(snapHeights[nearestIndex], motion.spring));
     },
   });
+  const collapsedHeight = snapHeights[COLLAPSED_INDEX];
+  // Without the fade, the top of the first row would show behind the home bar.
+  const listStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(height.get() - collapsedHeight, [0, editorSizes.row], [0, 1], 'clamp'),
+  }));
   const heightStyle = useAnimatedStyle(() => ({ height: height.get() }));
 
   return (
@@ -93,7 +103,9 @@ export function EffectDrawer({ defaultListHeight, expandedListHeight }: EffectDr
             <ReviewNavigator />
           </View>
         </GestureDetector>
-        <EffectList visibleHeight={defaultListHeight} />
+        <Animated.View style={[styles.list, listStyle]}>
+          <EffectList visibleHeight={defaultListHeight} />
+        </Animated.View>
       </Animated.View>
     </>
   );
@@ -119,6 +131,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  list: { flex: 1 },
   handleTarget: { ...StyleSheet.absoluteFill, paddingTop: spacing.sm, alignItems: 'center' },
   handle: {
     width: sizes.handleWidth,

@@ -4,43 +4,20 @@ import { spacing } from '../../../config/theme';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { selectJob } from '../../../store/selectors';
-import { cancelJob, dismissJob, retryJob } from '../../../store/thunks/jobThunks';
+import { cancelJob } from '../../../store/thunks/jobThunks';
 import { AppText } from '../../common/AppText';
-import { IconButton } from '../../common/IconButton';
-import { PrimaryButton } from '../../common/PrimaryButton';
 import { ProgressBar } from '../../common/ProgressBar';
 import { SecondaryButton } from '../../common/SecondaryButton';
 import { TimeRemaining } from '../../common/TimeRemaining';
-import { PanelPrompt } from './PanelPrompt';
 
-/** The progress of an analysis, or its failure. The Export sheet shows exports. */
+/** The progress of an analysis. A toast reports its failure, and the Export sheet shows exports. */
 export function JobPanel() {
-  const { t } = useTranslation(['editor', 'common', 'errors']);
+  const { t } = useTranslation(['editor', 'common']);
   const dispatch = useAppDispatch();
   const { formatPercent } = useFormatters();
   const job = useAppSelector(selectJob);
   if (!job || job.type === 'export') {
     return null;
-  }
-
-  if (job.state === 'failed') {
-    return (
-      <PanelPrompt
-        title={t(`job.failed.${job.type}`)}
-        body={t(`errors:codes.${job.error ?? 'unknown'}`)}
-      >
-        <PrimaryButton
-          size="small"
-          label={t('common:retry')}
-          onPress={() => void dispatch(retryJob())}
-        />
-        <IconButton
-          icon="close"
-          label={t('common:close')}
-          onPress={() => void dispatch(dismissJob())}
-        />
-      </PanelPrompt>
-    );
   }
 
   const title = t(`job.running.${job.type}`);

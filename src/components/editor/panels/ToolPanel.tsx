@@ -5,7 +5,7 @@ import { useViewState } from '../../../hooks/editor/useEditorSession';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import type { EditorTool } from '../../../store/editorViewStore';
 import type { RootState } from '../../../store/rootReducer';
-import { selectJob } from '../../../store/selectors';
+import { selectIsJobRunning, selectJob } from '../../../store/selectors';
 import { FacesPanel } from './FacesPanel';
 import { JobPanel } from './JobPanel';
 import { PenPanel } from './PenPanel';
@@ -23,15 +23,13 @@ interface ToolPanelProps {
   height: number;
 }
 
-function selectAnalysisState(state: RootState) {
-  const job = selectJob(state);
-  return job?.type === 'export' ? undefined : job?.state;
+function selectIsAnalysisRunning(state: RootState): boolean {
+  return selectIsJobRunning(state) && selectJob(state)?.type !== 'export';
 }
 
 export function ToolPanel({ height }: ToolPanelProps) {
   const tool = useViewState(view => view.tool);
-  const analysisState = useAppSelector(selectAnalysisState);
-  const Panel = analysisState === 'running' || analysisState === 'failed' ? JobPanel : PANELS[tool];
+  const Panel = useAppSelector(selectIsAnalysisRunning) ? JobPanel : PANELS[tool];
   return (
     <View style={[styles.panel, { height }]}>
       <Panel />

@@ -53,7 +53,6 @@ export const editor = {
   },
   job: {
     running: { faces: 'Finding faces…', target: 'Tracking…' },
-    failed: { faces: 'Finding faces failed', target: 'Tracking failed' },
     leaveTitle: 'Stop and leave?',
     leaveBody: 'What was found so far is not kept. Your other edits are saved.',
     leave: 'Leave',
