@@ -1,6 +1,7 @@
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 import type { PixelRect, Size } from '../types/geometry';
-import { createFillPaint, type FillSource } from './fills';
+import { drawCellRects } from './cellRects';
+import { createFill, type FillSource } from './fills';
 import type { LayerShape, MaskLayer } from './maskLayers';
 import { inflateRect, intersectRects, isEmptyRect, toSkRect } from './pixelRects';
 import type { SkiaApi } from './skiaApi';
@@ -61,12 +62,16 @@ function drawLayer(
   { fill, shape, featherWidth }: MaskLayer,
   area: PixelRect,
 ): void {
-  const paint = createFillPaint(scope, source, fill, area);
+  const { paint, largeCells } = createFill(scope, source, fill, area);
   const painter =
     shape.type === 'box'
       ? createBoxPainter(scope, canvas, shape.rect)
       : createStrokePainter(scope, canvas, shape, source.frameSize);
-  painter.paintShape(paint, 0);
+  if (largeCells && shape.type === 'box') {
+    drawCellRects(scope, canvas, largeCells, shape.rect);
+  } else {
+    painter.paintShape(paint, 0);
+  }
 
   canvas.save();
   painter.clipOutShape();

@@ -16,7 +16,16 @@ export interface FillSource extends PlacedImage {
   frameSize: Size;
 }
 
+export interface Fill {
+  /** A replacing paint, in frame coordinates. */
+  paint: SkPaint;
+  /** The same picture, for a mosaic that is cheaper to draw as flat rectangles than to shade. */
+  largeCells?: PlacedImage;
+}
+
 const SOLID_COLOR = 'black';
+/** From this many pixels a side, one Skia call for a cell costs less than shading its pixels. */
+const LARGE_CELL_SIZE = 40;
 /** The blur that follows hides the error of a rough mean. */
 const BLUR_SAMPLE_COUNT = 1;
 /** A Gaussian has no visible weight beyond three sigmas. */
@@ -71,22 +80,24 @@ function createBlurShader(
   return createImageShader(scope, { image, rect: reduced.rect }, 'linear');
 }
 
-/** A replacing paint, in frame coordinates, that is valid within `area`. */
-export function createFillPaint(
+/** The result is valid within `area`. */
+export function createFill(
   scope: SkiaScope,
   source: FillSource,
   fill: LayerFill,
   area: PixelRect,
-): SkPaint {
+): Fill {
   const paint = createReplacingPaint(scope);
   if (fill.style === 'solid') {
     paint.setColor(scope.skia.Skia.Color(SOLID_COLOR));
-  } else if (fill.style === 'mosaic') {
-    const grid = { frameSize: source.frameSize, cell: fill.cell };
-    const cells = averageCells(scope, source, grid, area, fill.sampleCount);
-    paint.setShader(createImageShader(scope, cells, 'nearest'));
-  } else {
-    paint.setShader(createBlurShader(scope, source, fill.sigma, area));
+    return { paint };
   }
-  return paint;
+  if (fill.style === 'blur') {
+    paint.setShader(createBlurShader(scope, source, fill.sigma, area));
+    return { paint };
+  }
+  const grid = { frameSize: source.frameSize, cell: fill.cell };
+  const cells = averageCells(scope, source, grid, area, fill.sampleCount);
+  paint.setShader(createImageShader(scope, cells, 'nearest'));
+  return { paint, largeCells: fill.cell.width >= LARGE_CELL_SIZE ? cells : undefined };
 }

@@ -1,4 +1,6 @@
+import { maskFrame } from '../../src/rendering/maskFrame';
 import { generateFrame } from '../fakes/generatedMediaEngine';
+import { getTestSkia } from '../support/skia';
 import {
   createBlurReference,
   createBoxMask,
@@ -7,6 +9,7 @@ import {
   createTexturedFrame,
   getMaxError,
   isInside,
+  isOutside,
 } from './reference';
 import { renderCopy } from './renderHelpers';
 
@@ -32,6 +35,28 @@ describe('mosaic', () => {
     expect(
       getMaxError(masked, createMosaicReference(photo, 100), isInside(box), 7),
     ).toBeLessThanOrEqual(4);
+  });
+
+  test('leaves no gap between large cells of a fractional size', () => {
+    const sourceSize = { width: 1003, height: 701 };
+    const getPixel = (x, y) => Array(3).fill(((x + y) % 2) * 255);
+    const reduced = generateFrame({ width: 704, height: 492, getPixel });
+    maskFrame(getTestSkia(), reduced, sourceSize, [
+      createBoxMask(reduced, [0, 0, 704, 492], 'mosaic', 93),
+    ]);
+    expect(
+      getMaxError(
+        reduced,
+        () => 127.5,
+        () => true,
+      ),
+    ).toBeLessThanOrEqual(4);
+  });
+
+  test('changes nothing outside the feather with large cells', () => {
+    const photo = createTexturedFrame(640, 480);
+    const masked = renderCopy(photo, [createBoxMask(photo, BOX, 'mosaic', 100)]);
+    expect(getMaxError(masked, createReader(photo), isOutside(BOX, 2))).toBe(0);
   });
 
   test('averages only the pixels within the frame in a cell that the edge cuts', () => {
