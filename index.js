@@ -3,7 +3,7 @@ import { App } from './App';
 import { name as appName } from './app.json';
 import { createPhoneServices } from './src/services/native/createPhoneServices';
 
-// Created once for the process, so a job outlives the Android activity that started it.
+// Created once for the process, so that unsaved edits outlive an Android activity.
 const services = createPhoneServices();
 
 function PhoneApp() {

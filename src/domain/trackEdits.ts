@@ -4,11 +4,10 @@ import { createId } from './createId';
 import { appendEffects } from './effectCreation';
 import { getEffect, updateEffect } from './effectEdits';
 import { createLabel, getNextLabelNumber } from './effectLabels';
-import { getLargestBoxSide, getSafeAppearance, isActiveAt } from './effectRules';
-import { getBoxAt, sliceKeyframes } from './keyframes';
-
-/** A correction fades out over this time on each side, so that the mask does not jump. */
-const BLEND_DURATION_MS = 500;
+import { getLargestBoxSide, getSafeAppearance } from './effectRules';
+import { blendCorrection } from './keyframeBlending';
+import { sliceKeyframes } from './keyframes';
+import { markGap, settleMarkers } from './markerSettlement';
 
 export function findTrack(effectSet: EffectSet, effectId: string): Track | undefined {
   return effectSet.tracks.find(track => track.effectId === effectId);
@@ -35,59 +34,25 @@ export function updateTrack(
 
 /** Replaces the path over the times of `inserted`, and extends the effect's span to include them. */
 function spliceKeyframes(effectSet: EffectSet, effectId: string, inserted: Keyframe[]): EffectSet {
-  const { startMs, endMs } = getEffect(effectSet, effectId);
-  const { keyframes } = getTrack(effectSet, effectId);
+  const effect = getEffect(effectSet, effectId);
+  const { keyframes, reviewMarkers } = getTrack(effectSet, effectId);
   const firstMs = inserted[0].tMs;
   const lastMs = inserted[inserted.length - 1].tMs;
+  // The path outside a trimmed span is kept, so that the time handles can bring it back.
+  const pathStartMs = Math.min(effect.startMs, keyframes[0].tMs);
+  const pathEndMs = Math.max(effect.endMs, keyframes[keyframes.length - 1].tMs);
   const extended = updateEffect(effectSet, effectId, {
-    startMs: Math.min(startMs, firstMs),
-    endMs: Math.max(endMs, lastMs),
+    startMs: Math.min(effect.startMs, firstMs),
+    endMs: Math.max(effect.endMs, lastMs),
   });
   return updateTrack(extended, effectId, {
     keyframes: [
-      ...sliceKeyframes(keyframes, startMs, Math.min(endMs, firstMs - 1)),
+      ...sliceKeyframes(keyframes, pathStartMs, Math.min(pathEndMs, firstMs - 1)),
       ...inserted,
-      ...sliceKeyframes(keyframes, Math.max(startMs, lastMs + 1), endMs),
+      ...sliceKeyframes(keyframes, Math.max(pathStartMs, lastMs + 1), pathEndMs),
     ],
+    reviewMarkers: [...reviewMarkers, ...markGap(effect, { startMs: firstMs, endMs: lastMs })],
   });
-}
-
-/** The path around `correction`, shifted towards it by less and less on each side. */
-function blendCorrection(effect: Effect, keyframes: Keyframe[], correction: Keyframe): Keyframe[] {
-  const manualTimesMs = keyframes.filter(({ isManual }) => isManual).map(({ tMs }) => tMs);
-  const fadeStartMs = Math.max(
-    correction.tMs - BLEND_DURATION_MS,
-    ...manualTimesMs.filter(tMs => tMs < correction.tMs),
-  );
-  const fadeEndMs = Math.min(
-    correction.tMs + BLEND_DURATION_MS,
-    ...manualTimesMs.filter(tMs => tMs > correction.tMs),
-  );
-  const original = getBoxAt(keyframes, correction.tMs);
-
-  function shiftKeyframe(keyframe: Keyframe): Keyframe {
-    const fadeLimitMs = keyframe.tMs < correction.tMs ? fadeStartMs : fadeEndMs;
-    const weight = (keyframe.tMs - fadeLimitMs) / (correction.tMs - fadeLimitMs);
-    return {
-      ...keyframe,
-      x: keyframe.x + (correction.x - original.x) * weight,
-      y: keyframe.y + (correction.y - original.y) * weight,
-      // Sizes change by a ratio, so that a small neighbour cannot shrink below zero.
-      w: keyframe.w * (correction.w / original.w) ** weight,
-      h: keyframe.h * (correction.h / original.h) ** weight,
-    };
-  }
-
-  const neighbours = sliceKeyframes(
-    keyframes,
-    Math.max(fadeStartMs, effect.startMs),
-    Math.min(fadeEndMs, effect.endMs),
-  );
-  return [
-    ...neighbours.filter(({ tMs }) => tMs < correction.tMs).map(shiftKeyframe),
-    correction,
-    ...neighbours.filter(({ tMs }) => tMs > correction.tMs).map(shiftKeyframe),
-  ];
 }
 
 /** Puts the mask at `box` on one frame. A frame outside the effect's span extends the span. */
@@ -102,33 +67,32 @@ export function correctTrack(
   if (isFixed) {
     return updateTrack(effectSet, effectId, { keyframes: [{ ...keyframes[0], ...box }] });
   }
-  const tMs = Math.round(timestampMs);
-  const correction: Keyframe = { ...box, tMs, confidence: 1, isManual: true };
-  // Outside the span the offset is the object's own motion, not an error of the tracked path.
-  const inserted = isActiveAt(effect, timestampMs)
-    ? blendCorrection(effect, keyframes, correction)
-    : [correction];
-  return spliceKeyframes(effectSet, effectId, inserted);
+  return spliceKeyframes(effectSet, effectId, blendCorrection(effect, keyframes, timestampMs, box));
 }
 
-/** Merges a new tracking run into a track. The old path stays wherever the run did not reach. */
+/**
+ * Merges a new tracking run into a track. The old path stays wherever the run did not reach, and the
+ * user's corrections stay everywhere.
+ */
 export function continueTrack(
   effectSet: EffectSet,
   effectId: string,
   result: TrackingResult,
   sourceSize: Size,
 ): EffectSet {
-  const { kind, style, strength, startMs, endMs } = getEffect(effectSet, effectId);
+  const effect = getEffect(effectSet, effectId);
+  const { kind, style, strength } = effect;
   const { keyframes, reviewMarkers } = getTrack(effectSet, effectId);
   const inserted = sliceKeyframes(result.keyframes, result.startMs, result.endMs);
-  // A marker at an end of the old span is settled once the run extends that end.
-  const settledStartMs = Math.min(result.startMs, endMs) - 1;
-  const settledEndMs = Math.max(result.endMs, startMs) + 1;
-  const merged = updateTrack(spliceKeyframes(effectSet, effectId, inserted), effectId, {
-    reviewMarkers: reviewMarkers
-      .filter(marker => marker.endMs < settledStartMs || marker.startMs > settledEndMs)
-      .concat(result.reviewMarkers),
+  const settled = updateTrack(effectSet, effectId, {
+    reviewMarkers: settleMarkers(reviewMarkers, effect, result),
   });
+  const merged = keyframes
+    .filter(({ isManual, tMs }) => isManual && tMs >= result.startMs && tMs <= result.endMs)
+    .reduce(
+      (current, correction) => correctTrack(current, effectId, correction.tMs, correction),
+      spliceKeyframes(settled, effectId, inserted),
+    );
 
   const hasGrown =
     getLargestBoxSide(inserted, sourceSize) > getLargestBoxSide(keyframes, sourceSize);

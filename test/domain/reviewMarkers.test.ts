@@ -2,10 +2,14 @@ import { setEnabled } from '../../src/domain/effectEdits';
 import { dismissMoment, getAdjacentMoment, getReviewMoments } from '../../src/domain/reviewMarkers';
 import { createEffectSet, createResult } from './effectBuilders';
 
-const createMarker = startMs => ({ reason: 'gapBridged', startMs, endMs: startMs + 200 });
+const createMarker = (startMs, reason = 'gapBridged') => ({
+  reason,
+  startMs,
+  endMs: startMs + 200,
+});
 const effectSet = createEffectSet(
   'face',
-  createResult({ reviewMarkers: [createMarker(1000), createMarker(4000)] }),
+  createResult({ reviewMarkers: [createMarker(1000), createMarker(4000, 'faceEnded')] }),
   createResult({ reviewMarkers: [createMarker(2000)] }),
 );
 const moments = getReviewMoments(effectSet);
@@ -15,10 +19,10 @@ test('moments of all tracks are in time order', () => {
   expect(getStartTimes(moments)).toEqual([1000, 2000, 4000]);
 });
 
-test('a face that the user uncovered has no moments', () => {
+test('an uncovered face keeps only the moments at which it can be someone else', () => {
   const uncovered = setEnabled(effectSet, effectSet.effects[0].id, false);
 
-  expect(getStartTimes(getReviewMoments(uncovered))).toEqual([2000]);
+  expect(getStartTimes(getReviewMoments(uncovered))).toEqual([1000, 2000]);
 });
 
 test('with no moment open, next is the first after the playhead', () => {

@@ -1,5 +1,5 @@
 import { addFixedBox, EMPTY_EFFECT_SET } from '../../src/domain/effectCreation';
-import { setEnabled } from '../../src/domain/effectEdits';
+import { setEnabled, setSpan } from '../../src/domain/effectEdits';
 import { continueTrack, correctTrack, splitTrack } from '../../src/domain/trackEdits';
 import {
   CONTEXT,
@@ -21,8 +21,30 @@ describe('correcting a track', () => {
     expect(getMaskX(corrected, 3000)).toBeCloseTo(0.5);
   });
 
-  test.each([2750, 3250])('blends halfway at %i ms', timestampMs => {
-    expect(getMaskX(corrected, timestampMs)).toBeCloseTo(0.3);
+  test.each([2750, 3250])('reaches halfway to the new box at %i ms', timestampMs => {
+    const [{ x, w }] = getMaskBoxes(corrected, timestampMs);
+
+    expect(x + w).toBeCloseTo(0.4);
+  });
+
+  test.each([2967, 3033])('keeps covering the old position at %i ms', timestampMs => {
+    expect(getMaskX(corrected, timestampMs)).toBeCloseTo(0.1);
+  });
+
+  test('gives a frame with a fractional timestamp exactly the new box', () => {
+    const fractional = correctTrack(effectSet, effectId, 3033.33, createBoxAt(0.5));
+
+    expect(getMaskBoxes(fractional, 3033.33)).toEqual([createBoxAt(0.5)]);
+  });
+
+  test('keeps the path outside a trimmed span', () => {
+    const moving = createEffectSet('target', createResult({ fromX: 0.1, toX: 0.8 }));
+    const { id } = moving.effects[0];
+    const trimmed = setSpan(moving, id, { startMs: 1000, endMs: 2000 });
+
+    const edited = correctTrack(trimmed, id, 1500, createBoxAt(0.2));
+
+    expect(getMaskX(setSpan(edited, id, { startMs: 1000, endMs: 5000 }), 5000)).toBeCloseTo(0.8);
   });
 
   test.each([2400, 3600])('leaves the path at %i ms unchanged', timestampMs => {
@@ -81,14 +103,29 @@ describe('continuing a track', () => {
     expect(xs).toEqual([0.1, 0.7, 0.1]);
   });
 
-  test('from a later frame settles the lost marker', () => {
-    const { tracks } = continueWith(createResult({ startMs: 5500, endMs: 8000 }));
+  test('forward settles the lost marker', () => {
+    const { tracks } = continueWith(createResult({ startMs: 5033, endMs: 8000 }));
 
     expect(tracks[0].reviewMarkers).toEqual([]);
   });
 
+  test('from a much later frame marks the untracked gap', () => {
+    const { tracks } = continueWith(createResult({ startMs: 7000, endMs: 8000 }));
+
+    expect(tracks[0].reviewMarkers).toEqual([{ reason: 'gapBridged', startMs: 5000, endMs: 7000 }]);
+  });
+
+  test('keeps a correction that the run passes over', () => {
+    const { id } = effectSet.effects[0];
+    const corrected = correctTrack(effectSet, id, 4000, createBoxAt(0.5));
+
+    const continued = continueTrack(corrected, id, createResult({ startMs: 2000 }), PROJECT);
+
+    expect(getMaskX(continued, 4000)).toBeCloseTo(0.5);
+  });
+
   test('backward keeps the lost marker at the end', () => {
-    const { tracks } = continueWith(createResult({ startMs: 0, endMs: 1000 }));
+    const { tracks } = continueWith(createResult({ startMs: 0, endMs: 5000 }));
 
     expect(tracks[0].reviewMarkers).toEqual([lostMarker]);
   });

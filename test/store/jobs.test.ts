@@ -204,14 +204,14 @@ describe('cancelling', () => {
     expect(getLabels(app)).toEqual(['Target 1']);
   });
 
-  test('closing the project cancels the job and waits for it', async () => {
+  test('closing the project stops the job, which comes back as interrupted', async () => {
     const app = await launchWithRunningJob();
     const closing = app.dispatch(closeProject());
     app.gate.open();
     await closing;
     expect(app.services.mediaEngine.getOpenHandleCount()).toBe(0);
     await app.dispatch(openProject(app.projectId));
-    expect([getJob(app), getLabels(app)]).toEqual([null, []]);
+    expect([getJob(app).error, getLabels(app)]).toEqual(['interrupted', []]);
   });
 
   test('deleting the project waits for the job before it deletes the media', async () => {

@@ -36,13 +36,14 @@ export function EditorWorkspace({ project, onBack }: EditorWorkspaceProps) {
 
 function WorkspaceLayout({ onBack }: Pick<EditorWorkspaceProps, 'onBack'>) {
   const { project, player } = useEditorSession();
-  const { openMoment } = useEditorActions();
+  const { openMoment, discardPreview } = useEditorActions();
   const moments = useReviewMoments();
   const { panelHeight, ...listHeights } = useEditorLayout(project);
   const [isExportVisible, setIsExportVisible] = useState(false);
   useTrackingOutcome();
 
   function openExport() {
+    discardPreview();
     // The export needs the hardware decoder that the preview holds.
     player.releasePlayer();
     setIsExportVisible(true);

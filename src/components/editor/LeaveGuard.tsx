@@ -1,13 +1,15 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectIsJobRunning } from '../../store/selectors';
+import { cancelJob } from '../../store/thunks/jobThunks';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 
 /** Asks before leaving the editor, by any route, while a job runs. Leaving cancels the job. */
 export function LeaveGuard() {
   const { t } = useTranslation('editor');
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const isJobRunning = useAppSelector(selectIsJobRunning);
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
@@ -17,6 +19,11 @@ export function LeaveGuard() {
     setBlockedAction(data.action);
     setIsVisible(true);
   });
+
+  function handleLeave() {
+    void dispatch(cancelJob());
+    setIsVisible(false);
+  }
 
   function handleStay() {
     setBlockedAction(undefined);
@@ -31,7 +38,7 @@ export function LeaveGuard() {
       confirmLabel={t('job.leave')}
       cancelLabel={t('job.stay')}
       isDestructive
-      onConfirm={() => setIsVisible(false)}
+      onConfirm={handleLeave}
       onCancel={handleStay}
       // iOS cannot remove a screen while it presents a modal.
       onHidden={() => blockedAction && navigation.dispatch(blockedAction)}

@@ -47,12 +47,13 @@ export function useNewEditorSession(project: Project): EditorSession {
     const unsubscribe = player.store.subscribe(({ positionMs }) =>
       session.playheadRatio.set(positionMs / (session.project.durationMs || 1)),
     );
-    const showCurrentFrame = () => player.seekTo(player.store.getState().positionMs);
-    // The system takes hardware decoders away from an app in the background.
-    const appStateSubscription = AppState.addEventListener('change', appState =>
-      appState === 'active' ? showCurrentFrame() : player.releasePlayer(),
-    );
-    void showCurrentFrame();
+    const appStateSubscription = AppState.addEventListener('change', appState => {
+      // The system takes hardware decoders away from an app in the background.
+      if (appState !== 'active') {
+        player.releasePlayer();
+      }
+    });
+    void player.seekTo(0);
     return () => {
       unsubscribe();
       appStateSubscription.remove();

@@ -1,23 +1,25 @@
 import { useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { usePanGesture } from 'react-native-gesture-handler';
+import { spacing } from '../../config/theme';
 import { clamp } from '../../domain/geometry';
 import { useEditorSession } from './useEditorSession';
 
 /** One point of a bar is seconds of a long clip, so a finger this far from the bar drags slower. */
 const FINE_DRAG_DISTANCE = 80;
 const FINE_DRAG_RATE = 0.1;
+const LIST_START_DISTANCE = 10;
+const LIST_SCROLL_DISTANCE = 8;
 
 interface TimeDragOptions {
   testID: string;
-  /** Points of horizontal travel that start the drag. In a list, a vertical drag must scroll. */
-  startDistance: number;
-  /** Points past each end of the bar at which a touch still counts. */
-  reach: number;
+  /** In a list, only a clearly horizontal drag starts. Any other one scrolls. */
+  isInList: boolean;
   /** Receives the time under the finger, and returns the time that the drag starts from. */
   onStart(touchedMs: number): number;
   onChange(positionMs: number): void;
   onEnd?(positionMs: number): void;
+  onCancel?(): void;
 }
 
 /** A drag along a bar that stands for the whole clip. Pass `handleLayout` to the bar. */
@@ -35,8 +37,11 @@ export function useTimeDrag(options: TimeDragOptions) {
   const gesture = usePanGesture({
     testID: options.testID,
     runOnJS: true,
-    activeOffsetX: [-options.startDistance, options.startDistance],
-    hitSlop: { horizontal: options.reach },
+    hitSlop: options.isInList ? { horizontal: spacing.md } : 0,
+    activeOffsetX: options.isInList ? [-LIST_START_DISTANCE, LIST_START_DISTANCE] : [0, 0],
+    failOffsetY: options.isInList
+      ? [-LIST_SCROLL_DISTANCE, LIST_SCROLL_DISTANCE]
+      : [-FINE_DRAG_DISTANCE, FINE_DRAG_DISTANCE],
     onBegin: event => startDrag(event.x),
     onUpdate: event => {
       const rate = Math.abs(event.translationY) > FINE_DRAG_DISTANCE ? FINE_DRAG_RATE : 1;
@@ -44,7 +49,10 @@ export function useTimeDrag(options: TimeDragOptions) {
       drag.current = { positionMs: drag.current.positionMs + travelMs, offsetX: event.x };
       options.onChange(clamp(drag.current.positionMs, 0, durationMs));
     },
-    onDeactivate: () => options.onEnd?.(clamp(drag.current.positionMs, 0, durationMs)),
+    onDeactivate: ({ canceled }) =>
+      canceled
+        ? options.onCancel?.()
+        : options.onEnd?.(clamp(drag.current.positionMs, 0, durationMs)),
   });
 
   const handleLayout = (event: LayoutChangeEvent) => setBarWidth(event.nativeEvent.layout.width);

@@ -14,7 +14,8 @@ async function openFrameReader(
     return mediaEngine.openFrameExtractor({ sourcePath: source.sourceUri, ...size });
   }
   const frame = await mediaEngine.decodePhoto(source.sourceUri, maxLongSide);
-  return { extractFrame: async () => frame, closeExtractor: async () => undefined };
+  // A new object for each read, as from a video, so that reading again also draws again.
+  return { extractFrame: async () => ({ ...frame }), closeExtractor: async () => undefined };
 }
 
 export interface LazyFrameReader {

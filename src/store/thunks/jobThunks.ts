@@ -6,19 +6,18 @@ import type { AppThunk } from '../thunkTypes';
 import { failJob, runJob } from './jobRunner';
 import { savePendingJob } from './saveThunks';
 
-/** Removes the job from the state at once, in any state, and then deletes its export. */
+/**
+ * Removes the job from the state at once, in any state, and then deletes its export. A job that was
+ * running stays in the project file and comes back as interrupted, since the user did not cancel it.
+ */
 export function abandonJob(): AppThunk {
   return async (dispatch, getState, { services, pendingWork }) => {
     if (!selectJob(getState())) {
       return pendingWork.jobRun;
     }
     const exportResult = selectExportResult(getState());
-    const wasRunning = selectIsJobRunning(getState());
     pendingWork.jobController?.abort();
     dispatch(jobDismissed());
-    if (wasRunning) {
-      void dispatch(savePendingJob());
-    }
     await pendingWork.jobRun;
     if (exportResult) {
       // The next launch deletes a file that cannot be deleted now.

@@ -36,7 +36,9 @@ export function ReviewBanner({ effect }: ReviewBannerProps) {
     <View style={styles.banner}>
       <Icon name="alert" color={colors.warning} />
       <AppText role="alert" variant="label" isCompact style={styles.message}>
-        {t(`review.reasons.${moment.reason}`, { label: getLabel(effect) })}
+        {t(effect.enabled ? `review.reasons.${moment.reason}` : 'review.visibleFace', {
+          label: getLabel(effect),
+        })}
       </AppText>
       <TextButton label={t('review.dismiss')} onPress={handleDismiss} />
     </View>

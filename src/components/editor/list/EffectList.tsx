@@ -1,4 +1,4 @@
-import { memo, useEffect, useEffectEvent, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,17 +31,14 @@ export const EffectList = memo(function EffectList({ visibleHeight }: EffectList
   const list = useRef<FlatList<Effect>>(null);
   const scrollOffset = useRef(0);
 
-  const revealRow = useEffectEvent((index: number) => {
-    const rowTop = index * editorSizes.row;
-    const offset = clamp(scrollOffset.current, rowTop + editorSizes.row - visibleHeight, rowTop);
-    list.current?.scrollToOffset({ offset: Math.max(offset, 0) });
-  });
   const selectedIndex = effects.findIndex(({ id }) => id === selectedEffectId);
   useEffect(() => {
     if (selectedIndex >= 0) {
-      revealRow(selectedIndex);
+      const rowTop = selectedIndex * editorSizes.row;
+      const offset = clamp(scrollOffset.current, rowTop + editorSizes.row - visibleHeight, rowTop);
+      list.current?.scrollToOffset({ offset });
     }
-  }, [selectedIndex]);
+  }, [selectedIndex, visibleHeight]);
 
   if (effects.length === 0) {
     return (

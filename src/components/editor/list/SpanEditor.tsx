@@ -1,9 +1,9 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { editorSizes } from '../../../config/editorTheme';
-import { colors, motion, spacing } from '../../../config/theme';
+import { colors, spacing } from '../../../config/theme';
 import { useEditorSession } from '../../../hooks/editor/useEditorSession';
 import { useEffectLabel } from '../../../hooks/editor/useEffectLabel';
 import { useTimeDrag } from '../../../hooks/editor/useTimeDrag';
@@ -15,6 +15,8 @@ import { SpanBar } from './SpanBar';
 import type { SpanDraft, SpanEdge } from './useSpanDraft';
 
 const ACCESSIBILITY_STEP_MS = 500;
+/** A handle at either end of the clip overhangs the bar. */
+const HANDLE_REACH = { left: spacing.md, right: spacing.md };
 const EDGE_LABEL_KEYS = { startMs: 'list.start', endMs: 'list.end' } as const;
 
 interface SpanEditorProps {
@@ -23,7 +25,10 @@ interface SpanEditorProps {
 }
 
 /** The selected row's bar. A drag anywhere on it moves the nearer handle. */
-export function SpanEditor({ effect, draft: { span, previewEdge, commitEdge } }: SpanEditorProps) {
+export function SpanEditor({
+  effect,
+  draft: { span, previewEdge, commitEdge, discardDraft },
+}: SpanEditorProps) {
   const { t } = useTranslation('editor');
   const { formatPreciseDuration } = useFormatters();
   const durationMs = useEditorSession().project.durationMs ?? 0;
@@ -32,19 +37,27 @@ export function SpanEditor({ effect, draft: { span, previewEdge, commitEdge } }:
 
   const { gesture, handleLayout } = useTimeDrag({
     testID: 'span',
-    startDistance: motion.dragThreshold,
-    reach: spacing.md,
+    isInList: true,
     onStart: touchedMs => {
       draggedEdge.current = touchedMs < (span.startMs + span.endMs) / 2 ? 'startMs' : 'endMs';
       return span[draggedEdge.current];
     },
     onChange: timeMs => void previewEdge(draggedEdge.current, timeMs),
     onEnd: timeMs => void commitEdge(draggedEdge.current, timeMs),
+    onCancel: discardDraft,
   });
+  // A gesture whose view goes away never reports its end.
+  useEffect(() => discardDraft, [discardDraft]);
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View testID="span-editor" collapsable={false} onLayout={handleLayout} style={styles.editor}>
+      <View
+        testID="span-editor"
+        collapsable={false}
+        hitSlop={HANDLE_REACH}
+        onLayout={handleLayout}
+        style={styles.editor}
+      >
         <SpanBar effect={{ ...effect, startMs: span.startMs, endMs: span.endMs }} isSelected />
         {(['startMs', 'endMs'] as const).map(edge => (
           <View

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { setSpan } from '../../../domain/effectEdits';
 import { clamp } from '../../../domain/geometry';
 import { useEditorActions } from '../../../hooks/editor/useEditorActions';
@@ -13,16 +13,18 @@ export interface SpanDraft {
   span: Span;
   previewEdge(edge: SpanEdge, timeMs: number): Promise<void>;
   commitEdge(edge: SpanEdge, timeMs: number): Promise<void>;
+  discardDraft(): void;
 }
 
 /** Moves one end of an effect's span while the preview follows it. */
 export function useSpanDraft(effect: Effect): SpanDraft {
   const { project, player } = useEditorSession();
-  const { getDisplayedMs, previewEdit, applyEdit } = useEditorActions();
+  const { getDisplayedMs, previewEdit, discardPreview, applyEdit } = useEditorActions();
   const [draftSpan, setDraftSpan] = useState<Span>();
+  const isDragging = useRef(false);
   const durationMs = project.durationMs ?? 0;
 
-  /** Resolves with a span that includes the frame on screen, which starts at or before `timeMs`. */
+  /** Resolves once the frame at the edge is on screen, with a span that includes that frame. */
   async function moveEdge(edge: SpanEdge, timeMs: number): Promise<Span> {
     const span =
       edge === 'startMs'
@@ -30,19 +32,31 @@ export function useSpanDraft(effect: Effect): SpanDraft {
         : { startMs: effect.startMs, endMs: clamp(timeMs, effect.startMs + 1, durationMs) };
     setDraftSpan(span);
     await player.seekTo(span[edge]);
-    return { ...span, startMs: Math.min(span.startMs, getDisplayedMs()) };
+    // The frame on screen begins at or before the handle, unless another seek has replaced it.
+    const showsStart = edge === 'startMs' && player.store.getState().positionMs === span.startMs;
+    return showsStart ? { ...span, startMs: Math.min(span.startMs, getDisplayedMs()) } : span;
   }
+
+  const discardDraft = useCallback(() => {
+    isDragging.current = false;
+    setDraftSpan(undefined);
+    discardPreview();
+  }, [discardPreview]);
 
   return {
     span: draftSpan ?? effect,
+    discardDraft,
     async previewEdge(edge, timeMs) {
+      isDragging.current = true;
       const span = await moveEdge(edge, timeMs);
-      previewEdit(effectSet => setSpan(effectSet, effect.id, span));
+      if (isDragging.current) {
+        previewEdit(effectSet => setSpan(effectSet, effect.id, span));
+      }
     },
     async commitEdge(edge, timeMs) {
       const span = await moveEdge(edge, timeMs);
       applyEdit(effectSet => setSpan(effectSet, effect.id, span));
-      setDraftSpan(undefined);
+      discardDraft();
     },
   };
 }

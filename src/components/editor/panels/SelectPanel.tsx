@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_STRENGTH, MIN_STRENGTH } from '../../../config/limits';
@@ -36,6 +36,8 @@ function EffectControls({ effect }: EffectControlsProps) {
   const getLabel = useEffectLabel();
   const { previewEdit, discardPreview, applyEdit } = useEditorActions();
   const [draftStrength, setDraftStrength] = useState<number>();
+  // A gesture whose view goes away never reports its end.
+  useEffect(() => discardPreview, [discardPreview]);
 
   function previewStrength(strength: number) {
     setDraftStrength(strength);

@@ -19,8 +19,7 @@ export function Scrubber() {
 
   const { gesture, handleLayout } = useTimeDrag({
     testID: 'scrubber',
-    startDistance: 0,
-    reach: 0,
+    isInList: false,
     onStart: touchedMs => {
       seekTo(touchedMs);
       return touchedMs;

@@ -74,6 +74,7 @@ export const editor = {
     previous: 'Previous moment to check',
     next: 'Next moment to check',
     dismiss: 'Looks fine',
+    visibleFace: '{{label}} is visible. Is it still the same person after this?',
     reasons: {
       targetLost: '{{label}} was lost here. Put the box on it and track from here.',
       faceBegan: '{{label}} starts here. Was it in view before?',

@@ -1,10 +1,12 @@
-import { motion } from '../../../../config/theme';
 import { getViewDistance } from '../../../../domain/viewport';
 import type { EditorActions } from '../../../../hooks/editor/useEditorActions';
 import type { EditorViewStore } from '../../../../store/editorViewStore';
 import type { EffectSet } from '../../../../types/effect';
 import type { ViewPoint, ViewRect } from '../../../../types/geometry';
 import type { Project } from '../../../../types/project';
+
+/** Points that a finger can roll during a tap. */
+const MAX_TAP_DISTANCE = 10;
 
 /** The editor at the moment that a finger touches the canvas. */
 export interface InteractionContext {
@@ -33,7 +35,7 @@ export function distinguishTap(
   let isDragging = false;
   return {
     moveTo(point) {
-      isDragging ||= getViewDistance(startPoint, point) > motion.dragThreshold;
+      isDragging ||= getViewDistance(startPoint, point) > MAX_TAP_DISTANCE;
       if (isDragging) {
         drag?.moveTo(point);
       }
