@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { runCommand, throwIfProblems, withTemporaryDirectory } from './commands';
 
-const MEDIA_ENGINE_PACKAGE = 'veilcut-media-engine';
+export const MEDIA_ENGINE_PACKAGE = 'veilcut-media-engine';
 
 interface LinkedDependency {
   name: string;

@@ -7,6 +7,6 @@ export type {
   SeekMode,
   SourceCodec,
   VideoMetadata,
-  VideoOutputOptions,
+  VideoEncodingOptions,
   VideoSessionOptions,
 } from 'veilcut-media-engine';

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { AppError } from '../../../src/domain/errors';
 import type { Size } from '../../../src/types/geometry';
-import type { VideoOutputOptions } from '../../../src/types/media';
+import type { VideoEncodingOptions } from '../../../src/types/media';
 import { getLastLine, getVideoInputArguments } from './tools';
 import { REENCODED_AUDIO_BITRATE, type VideoSource } from './videoProbe';
 
@@ -18,6 +18,11 @@ const CODEC_ARGUMENTS = {
   h264: '-c:v libx264 -preset veryfast -qmax 51',
   hevc: '-c:v libx265 -preset ultrafast -x265-params log-level=error:bframes=0 -tag:v hvc1',
 };
+/**
+ * A plain copy also keeps a second of the sound that an edit list trims, hidden in the output. This
+ * drops it, except for the 50 ms that prime the decoder.
+ */
+const AUDIO_COPY_ARGUMENTS = 'copy -bsf:a noise=amount=0:drop=lt(pts*tb\\,-0.05)';
 /** The rate control of x264 refuses less. */
 const MIN_BITRATE = 1000;
 
@@ -46,7 +51,7 @@ function getAudioArguments({ path, audio }: VideoSource, includeAudio: boolean):
   if (!audio || !includeAudio) {
     return [];
   }
-  const codec = audio.isAac ? 'copy' : `aac -b:a ${REENCODED_AUDIO_BITRATE}`;
+  const codec = audio.isAac ? AUDIO_COPY_ARGUMENTS : `aac -b:a ${REENCODED_AUDIO_BITRATE}`;
   return [
     ...getVideoInputArguments(path),
     ...`-map 0:v -map 1:${audio.streamIndex} -c:a ${codec}`.split(' '),
@@ -56,7 +61,7 @@ function getAudioArguments({ path, audio }: VideoSource, includeAudio: boolean):
 export function startVideoEncoder(
   source: VideoSource,
   size: Size,
-  { outputPath, codec, bitrate, includeAudio }: VideoOutputOptions,
+  { outputPath, codec, bitrate, includeAudio }: VideoEncodingOptions,
 ): VideoEncoder {
   const { timescale, metadata } = source;
   const getPts = (timestampMs: number) => Math.round((timestampMs * timescale) / 1000);

@@ -10,7 +10,7 @@ import {
   type InputAudioTrack,
 } from 'mediabunny';
 import type { Size } from '../../../src/types/geometry';
-import type { VideoOutputOptions } from '../../../src/types/media';
+import type { VideoEncodingOptions } from '../../../src/types/media';
 import { throwUnsupportedFile } from './videoInput';
 
 export interface Mp4Writer {
@@ -35,7 +35,7 @@ async function addAudioCopy(output: Output, track: InputAudioTrack): Promise<() 
 
 export async function openMp4Writer(
   size: Size,
-  options: VideoOutputOptions,
+  options: VideoEncodingOptions,
   audioTrack: InputAudioTrack | undefined,
   frameRate: number,
 ): Promise<Mp4Writer> {
