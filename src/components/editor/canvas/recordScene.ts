@@ -22,7 +22,7 @@ function drawContent(canvas: SkCanvas, image: SkImage, { frameRect, outlines, br
     imageRect,
     toSkRect(frameRect),
     FilterMode.Linear,
-    MipmapMode.None,
+    MipmapMode.Linear,
   );
   outlines.forEach(outline => drawOutline(canvas, outline, frameRect));
   if (brush) {

@@ -84,8 +84,8 @@ export function PenPanel() {
 }
 
 const styles = StyleSheet.create({
-  styleRow: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
-  shapes: { flexDirection: 'row' },
+  styleRow: { flexDirection: 'row', justifyContent: 'space-between' },
+  shapes: { flexDirection: 'row', marginRight: -spacing.xs },
   sliderRow: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
   hint: { flex: 1 },
 });
