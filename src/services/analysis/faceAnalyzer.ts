@@ -2,7 +2,13 @@ import { throwIfAborted } from '../../domain/errors';
 import { limitSize } from '../../domain/geometry';
 import { createFaceLinker } from '../../tracking/faces/faceLinker';
 import { createPhotoResults } from '../../tracking/faces/photoFaces';
-import { cropFrame, mapFromTile, mergeDetections, planTiles } from '../../tracking/faces/tiles';
+import {
+  cropFrame,
+  isPlausibleInTile,
+  mapFromTile,
+  mergeDetections,
+  planTiles,
+} from '../../tracking/faces/tiles';
 import type { TrackingResult } from '../../types/effect';
 import type { JobContext } from '../../types/job';
 import type { DetectedFace, PixelFrame } from '../../types/media';
@@ -51,7 +57,9 @@ export function createFaceAnalyzer(services: FaceAnalyzerServices): FaceAnalyzer
       throwIfAborted(signal);
       faces = mergeDetections(
         faces,
-        tileFaces.map(face => mapFromTile(face, tile, frame)),
+        tileFaces
+          .filter(face => isPlausibleInTile(face, faceDetector.smallestFace))
+          .map(face => mapFromTile(face, tile, frame)),
       );
     }
     return faces.filter(face => face.w > 0 && face.h > 0);

@@ -26,7 +26,7 @@ export async function followBackward(
   samples: Sample[],
   checkpoint: Checkpoint,
 ): Promise<Observation[]> {
-  const follower = createFollower(detection);
+  const follower = createFollower(detection, samples[samples.length - 1].frame);
   const observations: Observation[] = [];
   for (let index = samples.length - 2; index >= 0; index--) {
     const sample = samples[index];

@@ -10,6 +10,8 @@ const POINTS_PER_CELL_SIDE = 3;
 const NOISE_VARIANCE = 25;
 /** Compression and sensor noise move a cell by less than this (of 255). */
 const MAX_NOISE_DIFFERENCE = 16;
+/** Shading moves one surface's colour by less than this in each channel. */
+const MAX_SAME_COLOR_DIFFERENCE = 32;
 
 function getPointOffsets(
   start: number,
@@ -121,4 +123,23 @@ export function getRelativeDifference(first: Float32Array, second: Float32Array)
     valueSum += (first[index] + second[index]) / 2 + MAX_NOISE_DIFFERENCE;
   }
   return differenceSum / valueSum;
+}
+
+/** Share of the cells of `first` whose colour also occurs in some cell of `second`. */
+export function getSharedColorShare(first: Float32Array, second: Float32Array): number {
+  let sharedCount = 0;
+  for (let index = 0; index < first.length; index += CHANNEL_COUNT) {
+    for (let otherIndex = 0; otherIndex < second.length; otherIndex += CHANNEL_COUNT) {
+      const difference = Math.max(
+        Math.abs(first[index] - second[otherIndex]),
+        Math.abs(first[index + 1] - second[otherIndex + 1]),
+        Math.abs(first[index + 2] - second[otherIndex + 2]),
+      );
+      if (difference <= MAX_SAME_COLOR_DIFFERENCE) {
+        sharedCount += 1;
+        break;
+      }
+    }
+  }
+  return (sharedCount * CHANNEL_COUNT) / first.length;
 }

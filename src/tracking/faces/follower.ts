@@ -6,6 +6,7 @@ import {
   createCorrelationTracker,
   MIN_CONFIDENCE,
 } from '../correlation/correlationTracker';
+import { createExitCheck, type ExitCheck, sampleFaceColors } from './exitCheck';
 import type { Checkpoint, Observation, Sample } from './types';
 
 /** A face with no match for this long has left the frame or is hidden. */
@@ -20,6 +21,8 @@ const MAX_EXTRAPOLATION_MS = 200;
 const VELOCITY_WEIGHT = 0.7;
 /** A tracker box that overlaps another person's detection this much has jumped to that person. */
 const MIN_CAPTURED_IOU = 0.5;
+/** Ranks tracked keyframes below detected ones, where a face's thumbnail is best taken. */
+const TRACKED_CONFIDENCE_SCALE = 0.5;
 /** A mask grows by this share of the face for each second since the last detection. */
 const TRACKED_GROWTH_PER_SECOND = 1;
 const MAX_TRACKED_GROWTH = 0.3;
@@ -40,8 +43,10 @@ export interface Follower {
   velocity: NormalizedPoint;
   /** For how long after the last detection a tracker match counts. */
   maxUndetectedMs: number;
+  /** Of the last strong detection. */
+  faceColors: Float32Array;
   /** Exists only while detections are missing. */
-  tracker?: CorrelationTracker;
+  tracking?: { tracker: CorrelationTracker; hasExited: ExitCheck };
 }
 
 export function isStrong(face: DetectedFace): boolean {
@@ -55,12 +60,13 @@ export function createDetectedObservation(face: DetectedFace, timestampMs: numbe
   return { timestampMs, box, source: 'detected', confidence, extent };
 }
 
-export function createFollower(detection: Observation): Follower {
+export function createFollower(detection: Observation, frame: PixelFrame): Follower {
   return {
     lastDetection: detection,
     lastMatch: detection,
     latest: detection,
     velocity: { x: 0, y: 0 },
+    faceColors: sampleFaceColors(frame, detection.box),
     maxUndetectedMs: BASE_TRACKING_DURATION_MS,
   };
 }
@@ -89,7 +95,7 @@ export function advanceFollower(follower: Follower, observation: Observation): v
   if (observation.source === 'detected') {
     follower.lastDetection = observation;
     follower.maxUndetectedMs += TRACKING_DURATION_PER_DETECTION_MS;
-    follower.tracker = undefined;
+    follower.tracking = undefined;
   }
 }
 
@@ -103,6 +109,31 @@ export function hasTimedOut({ latest, lastMatch }: Follower, timestampMs: number
 /** The share by which a mask is enlarged `durationMs` away from the nearest detection. */
 function getTrackedGrowth(durationMs: number): number {
   return Math.min(MAX_TRACKED_GROWTH, (TRACKED_GROWTH_PER_SECOND * durationMs) / 1000);
+}
+
+async function findTrackerMatch(
+  follower: Follower,
+  latestFrame: PixelFrame,
+  sample: Sample,
+  checkpoint: Checkpoint,
+): Promise<Pick<Observation, 'box' | 'confidence'> | undefined> {
+  if (!follower.tracking) {
+    await checkpoint();
+    follower.tracking = {
+      tracker: createCorrelationTracker(latestFrame, follower.latest.box),
+      hasExited: createExitCheck(follower.faceColors, follower.latest.box),
+    };
+  }
+  await checkpoint();
+  const { tracker, hasExited } = follower.tracking;
+  const { box, confidence, hasLeftFrame } = tracker.trackFrame(sample.frame);
+  const isCaptured = sample.detections.some(
+    detection => detection.isAssigned && getIou(detection, box) >= MIN_CAPTURED_IOU,
+  );
+  const isLost = confidence < MIN_CONFIDENCE || hasLeftFrame || hasExited(sample.frame, box);
+  return isLost || isCaptured
+    ? undefined
+    : { box, confidence: confidence * TRACKED_CONFIDENCE_SCALE };
 }
 
 /**
@@ -120,17 +151,9 @@ export async function trackFace(
   const growth = getTrackedGrowth(undetectedMs);
 
   if (undetectedMs <= follower.maxUndetectedMs) {
-    if (!follower.tracker) {
-      await checkpoint();
-      follower.tracker = createCorrelationTracker(latestFrame, follower.latest.box);
-    }
-    await checkpoint();
-    const { box, confidence, hasLeftFrame } = follower.tracker.trackFrame(sample.frame);
-    const isCaptured = sample.detections.some(
-      detection => detection.isAssigned && getIou(detection, box) >= MIN_CAPTURED_IOU,
-    );
-    if (confidence >= MIN_CONFIDENCE && !hasLeftFrame && !isCaptured) {
-      return { timestampMs, box, source: 'tracked', confidence, extent: scaleBox(box, 1 + growth) };
+    const match = await findTrackerMatch(follower, latestFrame, sample, checkpoint);
+    if (match) {
+      return { ...match, timestampMs, source: 'tracked', extent: scaleBox(match.box, 1 + growth) };
     }
   }
 

@@ -8,6 +8,7 @@ import {
   updateAppearanceModel,
 } from './appearance';
 import { followBackward } from './backwardFollowing';
+import { centerBoxAt } from './boxMotion';
 import {
   advanceFollower,
   createDetectedObservation,
@@ -15,7 +16,7 @@ import {
   isStrong,
   predictBox,
 } from './follower';
-import { centerBoxAt } from './boxMotion';
+import { sampleFaceColors } from './exitCheck';
 import { bridgeGap } from './gapBridging';
 import { absorbGhost } from './ghosts';
 import { divideIntoIdentities } from './identities';
@@ -45,7 +46,8 @@ export async function startTrajectory(
   detection: Detection,
   shot: ShotContext,
 ): Promise<Trajectory> {
-  const { timestampMs } = getCurrentSample(shot).frame;
+  const { frame } = getCurrentSample(shot);
+  const { timestampMs } = frame;
   const observation = createDetectedObservation(detection, timestampMs);
   detection.isAssigned = true;
   const observations = await followBackward(observation, shot.samples, shot.checkpoint);
@@ -56,7 +58,7 @@ export async function startTrajectory(
   const firstMatch = observations.find(({ source }) => source !== 'predicted') ?? observation;
   const start = { timestampMs: startMs, matchedBox: firstMatch.box, isAtShotBoundary };
   return {
-    follower: createFollower(observation),
+    follower: createFollower(observation, frame),
     appearanceModel: createAppearanceModel(detection.appearance),
     firstDetectionMs: timestampMs,
     lastStrongDetectionMs: timestampMs,
@@ -131,6 +133,7 @@ export async function addDetection(
   if (isStrong(detection)) {
     trajectory.reviewMarkers.push(...getGapMarkers(trajectory.lastStrongDetectionMs, timestampMs));
     trajectory.lastStrongDetectionMs = timestampMs;
+    follower.faceColors = sampleFaceColors(sample.frame, detection);
   }
   addObservation(trajectory, observation);
 }

@@ -1,11 +1,14 @@
 import { clamp } from '../../domain/geometry';
 import type { ReviewMarker, ReviewReason } from '../../types/effect';
 import type { NormalizedBox } from '../../types/geometry';
+import { isNearFrameEdge } from './exitCheck';
 
 /** A face this close to an edge, as a share of its size, is entering or leaving the frame. */
 const EDGE_DISTANCE_RATIO = 0.25;
 /** A shorter time without a strong detection is routine, and marking it would bury the rest. */
 const MIN_MARKED_DURATION_MS = 500;
+/** Passing an edge takes up to a second undetected, and the mask lasts for the match timeout more. */
+const MAX_EDGE_PASSAGE_MS = 1500;
 /** A mask drifts away gradually, so a marker leaves out this time next to a strong detection. */
 const TRUSTED_DURATION_MS = 1000;
 /** A marker points at the least certain part of a stretch: the one furthest from a detection. */
@@ -30,13 +33,6 @@ export function createMarker(reason: ReviewReason, centerMs: number, durationMs 
   };
 }
 
-function isAtFrameEdge({ x, y, w, h }: NormalizedBox): boolean {
-  return (
-    Math.min(x, 1 - x - w) < EDGE_DISTANCE_RATIO * w ||
-    Math.min(y, 1 - y - h) < EDGE_DISTANCE_RATIO * h
-  );
-}
-
 /** For the time between two consecutive strong detections. */
 export function getGapMarkers(startMs: number, endMs: number): ReviewMarker[] {
   const gapMs = endMs - startMs;
@@ -56,9 +52,8 @@ export function getEndMarkers(
   strongDetectionMs: number,
 ): ReviewMarker[] {
   const offsetMs = timestampMs - strongDetectionMs;
-  const isExplained = isAtShotBoundary || isAtFrameEdge(matchedBox);
-  // The mask of a face that leaves at an edge lasts for the match timeout, outside the frame.
-  const maxRoutineMs = isAtShotBoundary ? MIN_MARKED_DURATION_MS : TRUSTED_DURATION_MS;
+  const isExplained = isAtShotBoundary || isNearFrameEdge(matchedBox, EDGE_DISTANCE_RATIO);
+  const maxRoutineMs = isAtShotBoundary ? MIN_MARKED_DURATION_MS : MAX_EDGE_PASSAGE_MS;
   if (isExplained && Math.abs(offsetMs) <= maxRoutineMs) {
     return [];
   }

@@ -1,6 +1,7 @@
 import { getBoxArea, getIntersectionArea, getLongSide, uniteBoxes } from '../../domain/geometry';
 import type { PixelRect, Size } from '../../types/geometry';
 import type { DetectedFace, PixelFrame } from '../../types/media';
+import { isStrong } from './follower';
 
 const BYTES_PER_PIXEL = 4;
 /** Each level's tiles have this share of the previous level's side. */
@@ -13,6 +14,8 @@ const MIN_USEFUL_FACE_RATIO = 0.008;
 const OVERLAP_FACE_COUNT = 2;
 const MIN_OVERLAP_RATIO = 0.15;
 const MAX_OVERLAP_RATIO = 0.5;
+/** In smallest faces of a tile. The level above sees a face of 2 barely, and one of 3 well. */
+const MAX_WEAK_FACE_FACTOR = 3;
 /** Two detections are one face if this share of the smaller one lies in the other. */
 const MIN_DUPLICATE_OVERLAP = 0.6;
 
@@ -81,6 +84,14 @@ export function cropFrame(frame: PixelFrame, { left, top, width, height }: Pixel
   return { pixels, width, height, timestampMs: frame.timestampMs };
 }
 
+/**
+ * A tile is there for faces that the level above cannot see. A weak detection that is large enough
+ * for that level, and that only the tile reports, is a patch of hair or wall.
+ */
+export function isPlausibleInTile(face: DetectedFace, { sizeRatio }: DetectorLimits): boolean {
+  return isStrong(face) || Math.min(face.w, face.h) < MAX_WEAK_FACE_FACTOR * sizeRatio;
+}
+
 /** Converts a detection from the coordinates of `tile` to those of the frame. */
 export function mapFromTile(face: DetectedFace, tile: PixelRect, frameSize: Size): DetectedFace {
   return {
@@ -93,22 +104,22 @@ export function mapFromTile(face: DetectedFace, tile: PixelRect, frameSize: Size
 }
 
 /**
- * Adds one tile's detections to `faces`. A duplicate is united with the known face, because either
- * of them can be a part that a tile's border cut off.
+ * Adds `addedFaces` to `faces`. A duplicate is united with the known face, because either of them
+ * can be a part that a tile's border cut off.
  */
-export function mergeDetections(faces: DetectedFace[], tileFaces: DetectedFace[]): DetectedFace[] {
+export function mergeDetections(faces: DetectedFace[], addedFaces: DetectedFace[]): DetectedFace[] {
   const mergedFaces = [...faces];
-  for (const tileFace of tileFaces) {
+  for (const addedFace of addedFaces) {
     const index = faces.findIndex(
       face =>
-        getIntersectionArea(face, tileFace) >=
-        MIN_DUPLICATE_OVERLAP * Math.min(getBoxArea(face), getBoxArea(tileFace)),
+        getIntersectionArea(face, addedFace) >=
+        MIN_DUPLICATE_OVERLAP * Math.min(getBoxArea(face), getBoxArea(addedFace)),
     );
     if (index < 0) {
-      mergedFaces.push(tileFace);
+      mergedFaces.push(addedFace);
     } else {
-      const confidence = Math.max(mergedFaces[index].confidence, tileFace.confidence);
-      mergedFaces[index] = { ...uniteBoxes(mergedFaces[index], tileFace), confidence };
+      const confidence = Math.max(mergedFaces[index].confidence, addedFace.confidence);
+      mergedFaces[index] = { ...uniteBoxes(mergedFaces[index], addedFace), confidence };
     }
   }
   return mergedFaces;

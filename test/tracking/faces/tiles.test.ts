@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createFaceAnalyzer } from '../../../src/services/analysis/faceAnalyzer';
-import { mergeDetections, planTiles } from '../../../src/tracking/faces/tiles';
+import { createPhotoResults } from '../../../src/tracking/faces/photoFaces';
+import { isPlausibleInTile, mergeDetections, planTiles } from '../../../src/tracking/faces/tiles';
 import type { PixelRect } from '../../../src/types/geometry';
 import type { DetectedFace, PixelFrame } from '../../../src/types/media';
 import type { MediaType } from '../../../src/types/project';
@@ -98,4 +99,33 @@ test('neighbouring faces do not merge', () => {
   const face = { x: 0.2, y: 0.2, w: 0.1, h: 0.1, confidence: 1 };
 
   expect(mergeDetections([face], [{ ...face, x: 0.28 }])).toHaveLength(2);
+});
+
+test.each([
+  { side: 0.06, confidence: 0.3, expected: true },
+  { side: 0.2, confidence: 0.9, expected: true },
+  { side: 0.2, confidence: 0.3, expected: false },
+])(
+  'a tile detection of side $side at $confidence is kept: $expected',
+  ({ side, confidence, expected }) => {
+    expect(isPlausibleInTile({ x: 0, y: 0, w: side, h: side, confidence }, SMALLEST_FACE)).toBe(
+      expected,
+    );
+  },
+);
+
+describe('a weak detection on a photo', () => {
+  const strongFace = { x: 0.2, y: 0.2, w: 0.3, h: 0.3, confidence: 0.9 };
+  const weakFace = { x: 0.48, y: 0.3, w: 0.1, h: 0.1, confidence: 0.3 };
+
+  test('is covered by the row of the face whose mask it lies under', () => {
+    const results = createPhotoResults([strongFace, weakFace]);
+
+    expect(results).toHaveLength(1);
+    expect(isMasked(results, weakFace, 0)).toBe(true);
+  });
+
+  test('gets its own row elsewhere', () => {
+    expect(createPhotoResults([strongFace, { ...weakFace, x: 0.8 }])).toHaveLength(2);
+  });
 });
