@@ -48,7 +48,7 @@ const SCALE_SEARCH_FACTOR = 1.1;
 const MAX_SCALE_SEARCH_STEP_COUNT = 3;
 /** What another size must gain, and reach, so that noise never resizes the box. */
 const MIN_SIMILARITY_GAIN = 0.1;
-const MIN_RESCALED_SIMILARITY = 0.5;
+const MIN_RESCALED_SIMILARITY = 0.55;
 
 export interface Alignment {
   box: NormalizedBox;

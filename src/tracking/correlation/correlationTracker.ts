@@ -1,23 +1,31 @@
-import { clamp } from '../../domain/geometry';
+import { clamp, interpolateBox } from '../../domain/geometry';
 import type { NormalizedBox } from '../../types/geometry';
 import type { PixelFrame } from '../../types/media';
 import { createBoxAligner } from './boxAligner';
 import { createLocator, type Match } from './locator';
 import { getConfidence, getMatchQuality, getVisibleRatio, MIN_VISIBLE_RATIO } from './matchQuality';
-import { createMotion, extrapolateMotion, predictBox, updateMotion } from './motionModel';
+import { createMotion, decayMotion, predictBox, updateMotion } from './motionModel';
 import { computeRamp } from './ramp';
 import { createWideSearch } from './wideSearch';
 
 /** Below this confidence the object counts as not seen. */
 export const MIN_CONFIDENCE = 0.4;
 /** Finding the object again takes more than keeping it, because the search has many chances to err. */
-const MIN_RECOVERY_CONFIDENCE = 0.5;
+const MIN_RECOVERY_CONFIDENCE = 0.55;
 /** Below this confidence, the object may be elsewhere. */
 const WIDE_SEARCH_CONFIDENCE = 0.6;
 /** How many times higher a distant match must peak to replace the nearby one. */
 const DISTANT_PEAK_FACTOR = 1.3;
 /** Beyond this offset the taper weakens and biases a match, so it is measured again from there. */
 const MAX_CENTERED_OFFSET_RATIO = 0.08;
+/** Share of the usual quality that the background alone reaches as a peak. */
+const MIN_PLAUSIBLE_PEAK_RATIO = 0.2;
+/**
+ * Confidences between which an unseen object's box goes from the prediction to the best match. A
+ * blurred or turned object then stays inside the searched region until it can be recognized.
+ */
+const MIN_STEERING_CONFIDENCE = 0.2;
+const FULL_STEERING_CONFIDENCE = 0.35;
 
 /** Confidences between which learning goes from none to full, so an occluder is learnt slowly. */
 const MIN_LEARNING_CONFIDENCE = 0.3;
@@ -86,14 +94,14 @@ export function createCorrelationTracker(
     return { match, box: alignment.box, quality, confidence, isContinuous };
   }
 
-  function searchNearby(frame: PixelFrame, expectedBox: NormalizedBox): Candidate {
-    const match = locator.findMatch(frame, expectedBox);
-    const needsCentering = wasSeen && match.offsetRatio > MAX_CENTERED_OFFSET_RATIO;
-    return rateMatch(frame, needsCentering ? locator.findMatch(frame, match.box) : match, wasSeen);
-  }
-
+  /** Makes at most two searches, which bounds the duration of a step. */
   function findCandidate(frame: PixelFrame, expectedBox: NormalizedBox): Candidate {
-    const nearby = searchNearby(frame, expectedBox);
+    const firstMatch = locator.findMatch(frame, expectedBox);
+    const isPlausible = wasSeen && firstMatch.peak >= MIN_PLAUSIBLE_PEAK_RATIO * usualQuality;
+    if (isPlausible && firstMatch.offsetRatio > MAX_CENTERED_OFFSET_RATIO) {
+      return rateMatch(frame, locator.findMatch(frame, firstMatch.box), true);
+    }
+    const nearby = rateMatch(frame, firstMatch, wasSeen);
     const proposedBox =
       nearby.confidence < WIDE_SEARCH_CONFIDENCE && wideSearch?.proposeBox(frame, expectedBox);
     if (!proposedBox) {
@@ -122,14 +130,17 @@ export function createCorrelationTracker(
     const elapsedMs = clamp(Math.abs(frame.timestampMs - previousTimestampMs), 1, MAX_INTERVAL_MS);
     previousTimestampMs = frame.timestampMs;
 
-    const candidate = findCandidate(frame, predictBox(motion, elapsedMs));
+    const expectedBox = predictBox(motion, elapsedMs);
+    const candidate = findCandidate(frame, expectedBox);
     const { box, confidence, quality, isContinuous } = candidate;
     wasSeen = confidence >= MIN_CONFIDENCE;
     if (wasSeen) {
       motion = isContinuous ? updateMotion(motion, box, elapsedMs) : createMotion(box);
       learnAppearance(frame, candidate, elapsedMs);
     } else {
-      motion = extrapolateMotion(motion, elapsedMs);
+      const steering = computeRamp(confidence, MIN_STEERING_CONFIDENCE, FULL_STEERING_CONFIDENCE);
+      const assumedBox = interpolateBox(expectedBox, candidate.match.box, steering);
+      motion = decayMotion(motion, assumedBox, elapsedMs);
     }
     const hasLeftFrame = getVisibleRatio(motion.box) < MIN_VISIBLE_RATIO;
     return { box: motion.box, confidence, quality, hasLeftFrame };

@@ -14,14 +14,14 @@ import { computeFilterResponse, createTranslationFilter, trainFilter } from './t
 
 /** Context around the object, in geometric means of its sides, so a thin plate gets enough too. */
 const CONTEXT_RATIO = 1.5;
-/** Share of the colour score in the choice between peaks, as in Staple. */
-const COLOR_WEIGHT = 0.3;
+/** Share of the colour score in the choice between peaks. More lets a similar colour nearby win. */
+const COLOR_WEIGHT = 0.2;
 /** Colour only chooses between cells whose response reaches this share of the highest. */
 const MIN_CANDIDATE_RATIO = 0.5;
 /** Colour is scored on this share of the box's sides, because its corners are often background. */
 const COLOR_BOX_SCALE = 0.8;
-/** Share of the models that one frame replaces: a memory of about 40 frames. */
-const LEARNING_RATE = 0.025;
+/** Share of the models that one frame replaces: a memory of about 1 s. */
+const LEARNING_RATE = 0.035;
 
 export interface Match {
   box: NormalizedBox;

@@ -23,7 +23,7 @@ const RELIABLE_VISIBLE_RATIO = 0.25;
  * the background from lowering its own standard. The upper one allows for a plate that blurs.
  */
 const MIN_USUAL_QUALITY = 0.45;
-const MAX_USUAL_QUALITY = 0.7;
+const MAX_USUAL_QUALITY = 0.8;
 
 export function getVisibleRatio(box: NormalizedBox): number {
   return getIntersectionArea(box, FULL_FRAME) / getBoxArea(box);

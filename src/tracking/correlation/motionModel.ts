@@ -46,11 +46,11 @@ export function updateMotion(motion: Motion, box: NormalizedBox, elapsedMs: numb
   };
 }
 
-/** The motion after a frame on which the object was not seen. */
-export function extrapolateMotion(motion: Motion, elapsedMs: number): Motion {
+/** The motion after a frame on which the object was not seen, and is assumed to be at `box`. */
+export function decayMotion(motion: Motion, box: NormalizedBox, elapsedMs: number): Motion {
   const decay = Math.exp(-elapsedMs / COAST_DURATION_MS);
   return {
-    box: predictBox(motion, elapsedMs),
+    box,
     velocityX: motion.velocityX * decay,
     velocityY: motion.velocityY * decay,
     growthRate: motion.growthRate * decay,

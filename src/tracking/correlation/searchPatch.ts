@@ -24,7 +24,7 @@ const LUMA_SIDE = 2 * GRID_SIDE + 2;
 /** Gradient magnitude (of 255) that compression noise reaches. Normalization does not amplify it. */
 const NOISE_MAGNITUDE = 8;
 /** Bring luma and chroma (0 to 255) to about the variance of the gradient features. */
-const LUMA_GAIN = 1 / 255;
+const LUMA_GAIN = 2 / 255;
 const CHROMA_GAIN = 2 / 255;
 
 const HANN_WINDOW = new Float32Array(GRID_SIDE).map(

@@ -5,7 +5,7 @@ import { CELL_COUNT, getCellRect, GRID_SIDE, type SearchPatch } from './searchPa
 /** Width, in cells, of the Gaussian peak that the filter is trained to answer with. */
 const PEAK_SIGMA = 0.9;
 /** Ridge term. It keeps frequencies that the object lacks from amplifying noise. */
-const REGULARIZATION = 10;
+const REGULARIZATION = 15;
 
 /** A multi-channel correlation filter (Danelljan et al., DSST), kept as a running fraction. */
 export interface TranslationFilter {

@@ -1,10 +1,13 @@
 import type { ReviewMarker } from '../../types/effect';
 import { MIN_CONFIDENCE } from '../correlation/correlationTracker';
 import { getVisibleRatio } from '../correlation/matchQuality';
+import { findCutSides, isExtensionExhausted } from './cutSides';
 import type { TargetPath, TargetSample } from './targetPath';
 
 /** Below this confidence the object is half hidden or turning, which is when a box slips. */
-const DOUBTFUL_CONFIDENCE = 0.55;
+const DOUBTFUL_CONFIDENCE = 0.65;
+/** Confidence adapts to a match that worsens slowly, so the quality has a limit of its own. */
+const DOUBTFUL_QUALITY = 0.42;
 /** Doubtful frames this close together are reviewed as one moment. */
 const MERGE_INTERVAL_MS = 700;
 /** A single doubtful frame lies between two good ones, and the grown mask covers it. */
@@ -12,8 +15,9 @@ const MIN_DOUBTFUL_FRAME_COUNT = 2;
 /** Confidence always falls as an object leaves the frame, so frames with less of it raise no doubt. */
 const MIN_JUDGED_VISIBLE_RATIO = 0.5;
 
-function isDoubtful({ confidence, box }: TargetSample): boolean {
-  return confidence < DOUBTFUL_CONFIDENCE && getVisibleRatio(box) >= MIN_JUDGED_VISIBLE_RATIO;
+function isDoubtful({ confidence, quality, box }: TargetSample): boolean {
+  const isPoorMatch = confidence < DOUBTFUL_CONFIDENCE || quality < DOUBTFUL_QUALITY;
+  return isPoorMatch && getVisibleRatio(box) >= MIN_JUDGED_VISIBLE_RATIO;
 }
 
 function groupDoubtfulSamples(samples: TargetSample[]): TargetSample[][] {
@@ -50,6 +54,11 @@ export function createTargetMarkers({ samples, isLost }: TargetPath): ReviewMark
         : 'lowConfidence',
       ...getSampleSpan(group),
     }));
+  const cutSides = findCutSides(samples[0].box);
+  const exhaustedSample = samples.find(({ box }) => isExtensionExhausted(box, cutSides));
+  if (exhaustedSample) {
+    markers.push({ reason: 'lowConfidence', ...getSampleSpan([exhaustedSample]) });
+  }
   if (isLost) {
     markers.push({ reason: 'targetLost', ...getSampleSpan([lastSample]) });
   }

@@ -7,7 +7,7 @@ import { computeRamp } from '../correlation/ramp';
 /** Tracking stops once the confidence has stayed below MIN_CONFIDENCE for this long. */
 const LOST_TIMEOUT_MS = 1000;
 /** Match qualities between which the uncertainty rises from 0 to 1. */
-const EXACT_QUALITY = 0.95;
+const EXACT_QUALITY = 0.9;
 const LOOSE_QUALITY = 0.35;
 /**
  * Time in which the uncertainty can fall from 1 to 0, before and after a poor match. An error starts
@@ -20,6 +20,7 @@ export interface TargetSample {
   /** Everywhere that the object may be, without a margin. */
   box: NormalizedBox;
   confidence: number;
+  quality: number;
   /** 0 to 1: how far `box` may be off. */
   uncertainty: number;
   hasLeftFrame: boolean;
@@ -79,6 +80,7 @@ export function createTargetFollower(
       timestampMs: firstFrame.timestampMs,
       box: firstBox,
       confidence: 1,
+      quality: 1,
       uncertainty: 0,
       hasLeftFrame: false,
     },
@@ -87,9 +89,9 @@ export function createTargetFollower(
 
   function followFrame(frame: PixelFrame): boolean {
     const { timestampMs } = frame;
-    const { quality, ...estimate } = tracker.trackFrame(frame);
+    const estimate = tracker.trackFrame(frame);
     const uncertainty = Math.max(
-      computeRamp(quality, EXACT_QUALITY, LOOSE_QUALITY),
+      computeRamp(estimate.quality, EXACT_QUALITY, LOOSE_QUALITY),
       getFadedUncertainty(samples[samples.length - 1], timestampMs),
     );
     samples.push({ ...estimate, timestampMs, uncertainty });

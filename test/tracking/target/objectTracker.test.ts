@@ -1,7 +1,7 @@
 import { AppError } from '../../../src/domain/errors';
 import { getBoxArea } from '../../../src/domain/geometry';
 import { getBoxAt } from '../../../src/domain/keyframes';
-import { createRect, getObjectBox, type Scene } from '../correlation/scenes';
+import { createRect, getObjectBox, type Scene, SCENE_SIZE } from '../correlation/scenes';
 import { prepareScene } from './trackScene';
 
 const MOVING_SCENE: Scene = { getObject: ms => createRect(30 + ms * 0.09, 40 + ms * 0.03) };
@@ -141,6 +141,26 @@ describe('an object that leaves the frame', () => {
     const getObject = (ms: number) => createRect(110 + 80 * Math.sin((Math.PI * ms) / 1400), 60);
 
     expect(await trackScene({ getObject }, 1400)).toMatchObject({ exposedTimestamps: [] });
+  });
+});
+
+describe('an object that was boxed while half outside the frame', () => {
+  const scene: Scene = { getObject: ms => createRect(2 + ms * 0.06, 60, 40, 20) };
+  const visibleBox = { ...getObjectBox(scene, 0), x: 0, w: 22 / SCENE_SIZE.width };
+
+  test('is masked whole as it enters', async () => {
+    const { trackObject, findExposedTimestamps } = await prepareScene(scene, 1000);
+
+    expect(findExposedTimestamps(await trackObject({ box: visibleBox }))).toEqual([]);
+  });
+
+  test('has a marker where more of it could appear than the mask allows for', async () => {
+    const { trackObject } = await prepareScene(scene, 1000);
+
+    const { reviewMarkers } = await trackObject({ box: visibleBox });
+
+    expect(reviewMarkers).toMatchObject([{ reason: 'lowConfidence' }]);
+    expect(Math.abs(reviewMarkers[0].startMs - 22 / 0.06)).toBeLessThan(100);
   });
 });
 
