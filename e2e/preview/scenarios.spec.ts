@@ -22,11 +22,11 @@ import {
 } from '../support/previewApp';
 import {
   decodePicture,
-  getColorRange,
+  getStandardDeviation,
   getPhotoDetail,
   getVideoDetails,
   MAX_MASKED_DETAIL,
-  MAX_SOLID_COLOR_RANGE,
+  MAX_SOLID_DEVIATION,
   measureVideoBox,
   MIN_VISIBLE_DETAIL,
 } from '../support/pixelMeasures';
@@ -91,13 +91,13 @@ test('a reporter exports solid faces with no sound and no location', async ({ pa
   expect(JSON.stringify(readMetadataTags(sourcePath))).toMatch(PRIVATE_TAG_PATTERN);
   expect(JSON.stringify(readMetadataTags(outputPath))).not.toMatch(PRIVATE_TAG_PATTERN);
   for (const faceIndex of [0, 1]) {
-    const colorRanges = await measureVideoBox(
+    const deviations = await measureVideoBox(
       sourcePath,
       outputPath,
       seconds => getPeopleFaceBoxes(seconds)[faceIndex],
-      (_before, after, box) => getColorRange(after, box),
+      (_before, after, box) => getStandardDeviation(after, box),
     );
-    expect(Math.max(...colorRanges)).toBeLessThan(MAX_SOLID_COLOR_RANGE);
+    expect(Math.max(...deviations)).toBeLessThan(MAX_SOLID_DEVIATION);
   }
 });
 
@@ -114,8 +114,8 @@ test('someone hides a line of text in a screenshot', async ({ page }) => {
 
   const outputPath = await exportMedia(page);
 
-  const colorRange = getColorRange(await decodePicture(outputPath), DOOR_CODE_BOX);
-  expect(colorRange).toBeLessThan(MAX_SOLID_COLOR_RANGE);
+  const deviation = getStandardDeviation(await decodePicture(outputPath), DOOR_CODE_BOX);
+  expect(deviation).toBeLessThan(MAX_SOLID_DEVIATION);
   const lineAbove = { x, y: y - 50, w, h: 32 };
   const detail = await getPhotoDetail(getSamplePath(SAMPLES.screenshot), outputPath, lineAbove);
   expect(detail).toBeGreaterThan(MIN_VISIBLE_DETAIL);

@@ -8,7 +8,7 @@ export const MAX_MASKED_DETAIL = 0.15;
 export const MIN_VISIBLE_DETAIL = 0.6;
 
 /** What compression can add to an opaque fill, out of 255. */
-export const MAX_SOLID_COLOR_RANGE = 24;
+export const MAX_SOLID_DEVIATION = 2;
 
 const GREEN_CHANNEL = 1;
 
@@ -21,10 +21,11 @@ function* getByteOffsets({ width, height }: PixelFrame, box: PixelBox): Generato
   }
 }
 
-export function getColorRange(frame: PixelFrame, box: PixelBox): number {
+export function getStandardDeviation(frame: PixelFrame, box: PixelBox): number {
   const bytes = new Uint8Array(frame.pixels);
-  const values = new Set(Array.from(getByteOffsets(frame, box), offset => bytes[offset]));
-  return Math.max(...values) - Math.min(...values);
+  const values = Array.from(getByteOffsets(frame, box), offset => bytes[offset]);
+  const mean = values.reduce((sum, value) => sum + value, 0) / values.length;
+  return Math.sqrt(values.reduce((sum, value) => sum + (value - mean) ** 2, 0) / values.length);
 }
 
 /**
