@@ -28,7 +28,6 @@ export const colors = {
   success: '#66BB6A',
   successTint: 'rgba(102, 187, 106, 0.14)',
   warning: '#FFA726',
-  warningTint: 'rgba(255, 167, 38, 0.14)',
   danger: '#FF6B6B',
   dangerTint: 'rgba(255, 107, 107, 0.14)',
   /** The fill of a destructive button, under white text. */

@@ -4,11 +4,13 @@ import { useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ToastHost } from '../components/common/ToastHost';
 import { colors, durations, sizes, spacing } from '../config/theme';
+import { useAppSelector } from '../hooks/useAppStore';
 import { CameraScreen } from '../screens/CameraScreen';
 import { EditorScreen } from '../screens/EditorScreen';
 import { NoticesScreen } from '../screens/NoticesScreen';
 import { ProjectsScreen } from '../screens/ProjectsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { selectProjectSummaries } from '../store/selectors';
 import type { RootStackParamList } from '../types/navigation';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -18,14 +20,17 @@ const NAVIGATION_THEME: Theme = {
   colors: { ...DarkTheme.colors, background: colors.screen, primary: colors.accent },
 };
 
-/** The height of the controls that a toast must leave uncovered, by route name. */
-const TOAST_OFFSETS: Partial<Record<string, number>> = {
-  Projects: sizes.pillBar + spacing.md,
-  Camera: sizes.shutter + sizes.touchTarget + spacing.xxl,
-};
+/** The height of the controls that a toast must leave uncovered. */
+function getToastOffset(routeName: string, hasProjects: boolean): number {
+  if (routeName === 'Camera') {
+    return sizes.shutter + sizes.touchTarget + spacing.xxl;
+  }
+  return routeName === 'Projects' && hasProjects ? sizes.pillBar + spacing.md : 0;
+}
 
 export function RootNavigator() {
   const [routeName, setRouteName] = useState('Projects');
+  const hasProjects = useAppSelector(state => selectProjectSummaries(state).length > 0);
   const isMotionReduced = useReducedMotion();
   return (
     <NavigationContainer
@@ -50,7 +55,7 @@ export function RootNavigator() {
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Notices" component={NoticesScreen} />
       </Stack.Navigator>
-      <ToastHost edge="bottom" offset={TOAST_OFFSETS[routeName]} />
+      <ToastHost edge="bottom" offset={getToastOffset(routeName, hasProjects)} />
     </NavigationContainer>
   );
 }

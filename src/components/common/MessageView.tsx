@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../../config/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -15,8 +16,12 @@ interface MessageViewProps {
 
 /** An empty, denied or failed state, centred in the space that its parent leaves. */
 export function MessageView({ icon, title, body, actions }: MessageViewProps) {
+  const paddingBottom = useSafeAreaInsets().bottom + sizes.header;
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
       {typeof icon === 'string' ? (
         <View style={styles.circle}>
           <Icon name={icon} size="xxl" color={colors.accent} />

@@ -17,6 +17,8 @@ export interface ButtonProps {
   icon?: IconName;
   size?: 'large' | 'small';
   disabled?: boolean;
+  /** Limits the label's text scale, where the label has no room to wrap. */
+  isCompact?: boolean;
   /** Layout within the parent, such as `flex` or `alignSelf`. */
   style?: StyleProp<ViewStyle>;
   onPress(): void;
@@ -32,6 +34,7 @@ export function PillButton({
   icon,
   size = 'large',
   disabled,
+  isCompact,
   style,
   onPress,
 }: PillButtonProps) {
@@ -52,7 +55,7 @@ export function PillButton({
             variant={isSmall ? 'bodyStrong' : 'button'}
             tone={tone}
             isCentered
-            isCompact={isSmall}
+            isCompact={isSmall || isCompact}
             style={styles.label}
           >
             {label}

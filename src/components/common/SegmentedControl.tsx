@@ -8,7 +8,6 @@ interface SegmentedControlProps<Value extends string> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
-  direction?: 'horizontal' | 'vertical';
   /** Darkens the track, for use on a picture. */
   isOverlay?: boolean;
   disabled?: boolean;
@@ -19,14 +18,12 @@ export function SegmentedControl<Value extends string>({
   label,
   options,
   value,
-  direction = 'horizontal',
   isOverlay,
   disabled,
   onChange,
 }: SegmentedControlProps<Value>) {
-  const isHorizontal = direction === 'horizontal';
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, isHorizontal && styles.row]}>
+    <View role="radiogroup" aria-label={label} style={styles.group}>
       <View style={[styles.track, isOverlay && styles.overlayTrack]} />
       {options.map(option => {
         const isSelected = option.value === value;
@@ -58,8 +55,7 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexShrink: 1, paddingHorizontal: spacing.xxs },
-  row: { flexDirection: 'row' },
+  group: { flexDirection: 'row', flexShrink: 1, paddingHorizontal: spacing.xxs },
   // The track is shorter than the touch targets.
   track: {
     ...StyleSheet.absoluteFill,

@@ -52,6 +52,7 @@ export function Slider({ label, value, min, max, disabled, onChange, onCommit }:
     enabled: !disabled,
     runOnJS: true,
     activeOffsetX: [-motion.dragThreshold, motion.dragThreshold],
+    failOffsetY: [-spacing.md, spacing.md],
     onUpdate: event => onChange(getValueAt(event.x)),
     onDeactivate: event => commitValue(getValueAt(event.x)),
   });

@@ -99,7 +99,7 @@ export function ExportOptionsView(props: ExportOptionsViewProps) {
 }
 
 const styles = StyleSheet.create({
-  notes: { paddingHorizontal: spacing.xs, gap: spacing.xxs },
+  notes: { gap: spacing.xxs },
   soundRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   soundLabel: { flex: 1 },
 });

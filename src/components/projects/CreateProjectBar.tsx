@@ -19,6 +19,7 @@ export function CreateProjectBar({ onImport, onOpenCamera }: CreateProjectBarPro
         icon="image-plus"
         label={t('import')}
         onPress={onImport}
+        isCompact
         style={styles.button}
       />
       <PillButton
@@ -26,6 +27,7 @@ export function CreateProjectBar({ onImport, onOpenCamera }: CreateProjectBarPro
         icon="camera-outline"
         label={t('camera')}
         onPress={onOpenCamera}
+        isCompact
         style={styles.button}
       />
     </View>

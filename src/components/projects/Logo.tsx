@@ -1,14 +1,8 @@
 import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { TILE_PITCH, TILE_RADIUS, TILE_ROWS, TILE_SIDE, VIEW_SIDE } from '../../config/logo';
 import { colors } from '../../config/theme';
-
-/** `#` is a gradient tile and `o` a white one. */
-const TILE_ROWS = [' ### ', '#####', '#o#o#', '#####', ' ### '];
-const TILE_PITCH = 12;
-const TILE_SIDE = 10;
-const TILE_RADIUS = 2.4;
-const VIEW_SIDE = (TILE_ROWS.length - 1) * TILE_PITCH + TILE_SIDE;
 
 interface LogoProps {
   size: number;

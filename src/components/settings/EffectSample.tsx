@@ -20,6 +20,7 @@ export function EffectSample({ settings }: EffectSampleProps) {
   const { defaultStyle, defaultStrength, defaultWidthNorm } = settings;
 
   const frame = useMemo(() => drawSampleFrame(skia), [skia]);
+  // Not disposed by hand: the canvas draws on another thread, and can still hold the last image.
   const image = useMemo(() => {
     const masks = getSampleMasks({ defaultStyle, defaultStrength, defaultWidthNorm });
     return renderMaskedImage(skia, frame, SAMPLE_SIZE, masks);

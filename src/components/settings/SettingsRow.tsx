@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { flex: 1, paddingVertical: spacing.xs },
 });

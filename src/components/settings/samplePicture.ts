@@ -1,12 +1,7 @@
-import {
-  AlphaType,
-  ColorType,
-  PaintStyle,
-  StrokeCap,
-  StrokeJoin,
-} from '@shopify/react-native-skia';
-import { AppError } from '../../domain/errors';
+import { PaintStyle, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';
+import { createSurface, readCanvasPixels } from '../../rendering/rasterImages';
 import type { SkiaApi } from '../../rendering/skiaApi';
+import { runInScope } from '../../rendering/skiaScope';
 import type { Mask } from '../../types/effect';
 import type { PixelFrame } from '../../types/media';
 import type { Settings } from '../../types/settings';
@@ -89,35 +84,23 @@ export function getSampleMasks(settings: Omit<Settings, 'exportMode'>): Mask[] {
   ];
 }
 
-export function drawSampleFrame({ Skia }: SkiaApi): PixelFrame {
-  const surface = Skia.Surface.Make(SAMPLE_SIZE.width, SAMPLE_SIZE.height);
-  if (!surface) {
-    throw new AppError('renderFailed', 'Surface.Make returned null for the sample picture');
-  }
-  const canvas = surface.getCanvas();
-  const paint = Skia.Paint();
-  paint.setStrokeCap(StrokeCap.Round);
-  paint.setStrokeJoin(StrokeJoin.Round);
-  for (const shape of SHAPES) {
-    const path = Skia.Path.MakeFromSVGString(shape.path);
-    if (!path) {
-      throw new AppError('renderFailed', `"${shape.path}" is not an SVG path`);
+export function drawSampleFrame(skia: SkiaApi): PixelFrame {
+  const { Skia } = skia;
+  return runInScope(skia, scope => {
+    const canvas = createSurface(scope, SAMPLE_SIZE).getCanvas();
+    const paint = scope.retainObject(Skia.Paint(), 'Paint');
+    paint.setStrokeCap(StrokeCap.Round);
+    paint.setStrokeJoin(StrokeJoin.Round);
+    for (const { color, path, strokeWidth } of SHAPES) {
+      paint.setColor(Skia.Color(color));
+      paint.setStyle(strokeWidth ? PaintStyle.Stroke : PaintStyle.Fill);
+      paint.setStrokeWidth(strokeWidth ?? 0);
+      canvas.drawPath(
+        scope.retainObject(Skia.Path.MakeFromSVGString(path), 'Path.MakeFromSVGString'),
+        paint,
+      );
     }
-    paint.setColor(Skia.Color(shape.color));
-    paint.setStyle(shape.strokeWidth ? PaintStyle.Stroke : PaintStyle.Fill);
-    paint.setStrokeWidth(shape.strokeWidth ?? 0);
-    canvas.drawPath(path, paint);
-    path.dispose();
-  }
-  const pixels = canvas.readPixels(0, 0, {
-    ...SAMPLE_SIZE,
-    colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Premul,
+    const pixels = new Uint8Array(readCanvasPixels(skia, canvas, SAMPLE_SIZE)).buffer;
+    return { ...SAMPLE_SIZE, pixels, timestampMs: 0 };
   });
-  paint.dispose();
-  surface.dispose();
-  if (!pixels) {
-    throw new AppError('renderFailed', 'readPixels returned null for the sample picture');
-  }
-  return { ...SAMPLE_SIZE, pixels: new Uint8Array(pixels).buffer, timestampMs: 0 };
 }

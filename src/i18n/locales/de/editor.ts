@@ -56,7 +56,6 @@ export const editor: Translations['editor'] = {
   },
   job: {
     running: { faces: 'Gesichtersuche…', target: 'Wird verfolgt…' },
-    failed: { faces: 'Suche fehlgeschlagen', target: 'Verfolgen fehlgeschlagen' },
     leaveTitle: 'Stoppen und verlassen?',
     leaveBody: 'Bisher Gefundenes wird verworfen. Deine übrigen Änderungen sind gesichert.',
     leave: 'Verlassen',
@@ -78,6 +77,7 @@ export const editor: Translations['editor'] = {
     previous: 'Vorherige Stelle zum Prüfen',
     next: 'Nächste Stelle zum Prüfen',
     dismiss: 'Passt',
+    visibleFace: '{{label}} ist sichtbar. Ist es danach noch dieselbe Person?',
     reasons: {
       targetLost: '{{label}} ging hier verloren. Setze den Rahmen darauf und folge ab hier.',
       faceBegan: '{{label}} beginnt hier. War es schon vorher im Bild?',

@@ -59,7 +59,6 @@ export const editor: Translations['editor'] = {
   },
   job: {
     running: { faces: 'Buscando caras…', target: 'Siguiendo…' },
-    failed: { faces: 'Error al buscar caras', target: 'Error al seguir el objeto' },
     leaveTitle: '¿Detener y salir?',
     leaveBody: 'Lo encontrado hasta ahora no se conserva. Tus otros cambios están guardados.',
     leave: 'Salir',
@@ -81,6 +80,7 @@ export const editor: Translations['editor'] = {
     previous: 'Momento anterior por revisar',
     next: 'Momento siguiente por revisar',
     dismiss: 'Está bien',
+    visibleFace: '{{label}} está visible. ¿Sigue siendo la misma persona después?',
     reasons: {
       targetLost: '{{label}} se perdió aquí. Pon el recuadro encima y sigue desde aquí.',
       faceBegan: '{{label}} empieza aquí. ¿Se veía antes?',

@@ -54,7 +54,6 @@ export const editor: SingleFormTranslations['editor'] = {
   },
   job: {
     running: { faces: '顔を検出中…', target: '追跡中…' },
-    failed: { faces: '顔を検出できませんでした', target: '追跡できませんでした' },
     leaveTitle: '中止して戻りますか？',
     leaveBody: 'ここまでの検出結果は残りません。ほかの編集は保存済みです。',
     leave: '戻る',
@@ -75,6 +74,7 @@ export const editor: SingleFormTranslations['editor'] = {
     previous: '前の要確認の場面',
     next: '次の要確認の場面',
     dismiss: '問題なし',
+    visibleFace: '{{label}}は表示中です。この後も同じ人ですか？',
     reasons: {
       targetLost: 'ここで{{label}}を見失いました。枠を合わせて、ここから追跡してください。',
       faceBegan: '{{label}}はここから始まります。その前にも映っていませんか？',

@@ -8,7 +8,7 @@ export const projects: SingleFormTranslations['projects'] = {
   loading: 'プロジェクトを読み込み中',
   empty: {
     title: 'プロジェクトはまだありません',
-    body: '共有する前に、顔やナンバー、画面を隠しましょう。処理はすべてこの端末内で行われます。',
+    body: '共有する前に、顔やナンバー、画面を隠せます。すべてこの端末内で完結します。',
   },
   failed: {
     title: 'プロジェクトを読み込めません',

@@ -54,7 +54,6 @@ export const editor: SingleFormTranslations['editor'] = {
   },
   job: {
     running: { faces: '正在查找人脸…', target: '正在跟踪…' },
-    failed: { faces: '查找人脸失败', target: '跟踪失败' },
     leaveTitle: '停止并离开？',
     leaveBody: '目前找到的内容不会保留，其他编辑已保存。',
     leave: '离开',
@@ -75,6 +74,7 @@ export const editor: SingleFormTranslations['editor'] = {
     previous: '上一处待检查',
     next: '下一处待检查',
     dismiss: '没问题',
+    visibleFace: '{{label}} 可见。此后还是同一个人吗？',
     reasons: {
       targetLost: '{{label}} 在此跟丢。请将方框对准它，再从此处跟踪。',
       faceBegan: '{{label}} 从这里开始。之前是否已出现？',
