@@ -14,8 +14,8 @@ const MIN_USEFUL_FACE_RATIO = 0.008;
 const OVERLAP_FACE_COUNT = 2;
 const MIN_OVERLAP_RATIO = 0.15;
 const MAX_OVERLAP_RATIO = 0.5;
-/** In smallest faces of a tile. The level above sees a face of 2 barely, and one of 3 well. */
-const MAX_WEAK_FACE_FACTOR = 3;
+/** In smallest faces of a tile. The level above sees a face of 2, but can still miss it there. */
+const MAX_WEAK_FACE_FACTOR = 2.5;
 /** Two detections are one face if this share of the smaller one lies in the other. */
 const MIN_DUPLICATE_OVERLAP = 0.6;
 
