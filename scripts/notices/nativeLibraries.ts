@@ -1,5 +1,6 @@
 /** A file in scripts/notices/licenses/, by its SPDX identifier. */
-type LicenseId = 'Apache-2.0' | 'BSD-3-Clause' | 'BSL-1.0' | 'MIT' | 'Other';
+type LicenseId =
+  'Apache-2.0' | 'BSD-3-Clause' | 'BSL-1.0' | 'ISC' | 'MIT' | 'MIT-Modern-Variant' | 'Other';
 
 interface NativeLibrary {
   name: string;
@@ -54,17 +55,17 @@ export const NATIVE_LIBRARIES: NativeLibrary[] = [
   { name: 'Guava', license: 'Apache-2.0', attribution: 'Copyright The Guava Authors' },
   {
     name: 'HarfBuzz',
-    license: 'Other',
+    license: 'MIT-Modern-Variant',
     attribution:
-      'Copyright © Google, Inc., Red Hat, Inc., Behdad Esfahbod and the other HarfBuzz contributors. Used under the "Old MIT" licence.',
+      'Copyright © Google, Inc., Red Hat, Inc., Behdad Esfahbod and the other HarfBuzz contributors.',
   },
   { name: 'Hermes', license: 'MIT', attribution: META },
   {
-    name: 'ICU and libgrapheme',
+    name: 'ICU',
     license: 'Other',
-    attribution:
-      'ICU is copyright © Unicode, Inc., and is used under the Unicode License. libgrapheme is copyright © Laslo Hunhold, and is used under the ISC License.',
+    attribution: 'Copyright © Unicode, Inc. Used under the Unicode License.',
   },
+  { name: 'libgrapheme', license: 'ISC', attribution: 'Copyright Laslo Hunhold' },
   {
     name: 'Kotlin',
     license: 'Apache-2.0',
