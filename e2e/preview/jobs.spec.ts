@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
-import { getPlateBox, CAR_SCENE } from '../../dev/samples/generator/carScene';
 import { SAMPLES } from '../../dev/samples/samples';
 import { getFrameTimestampsMs } from '../headless/support/ffmpegTools';
-import { createCanvasProbe } from '../support/canvasProbe';
+import { addPenDot } from '../support/canvasProbe';
 import { expect, test } from '../support/guardedTest';
 import {
   chooseTool,
@@ -12,7 +11,6 @@ import {
   openExportSheet,
   openInEditor,
   setQuery,
-  waitForEffect,
 } from '../support/previewApp';
 import { readStoredFiles } from '../support/storedFiles';
 
@@ -22,10 +20,7 @@ async function waitForProgress(page: Page, name: string): Promise<void> {
 
 async function startCarExport(page: Page, query: string): Promise<void> {
   await openInEditor(page, SAMPLES.car, query);
-  await chooseTool(page, 'Pen');
-  const { x, y } = (await createCanvasProbe(page, CAR_SCENE)).getCenter(getPlateBox(0));
-  await page.touchscreen.tap(x, y);
-  await waitForEffect(page, 'Pen 1');
+  await addPenDot(page);
   await getButton(await openExportSheet(page), 'Export').tap();
 }
 

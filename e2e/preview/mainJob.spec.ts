@@ -1,20 +1,22 @@
 import { statSync } from 'node:fs';
 import { getPeopleFaceBoxes } from '../../dev/samples/generator/peopleScene';
 import { SAMPLES } from '../../dev/samples/samples';
-import { getFrameTimestampsMs, readMetadataTags, runFfmpeg } from '../headless/support/ffmpegTools';
-import { getStableBounds } from '../support/canvasProbe';
+import {
+  getFrameTimestampsMs,
+  readMetadataTags,
+  runFfmpeg,
+  runFfprobe,
+} from '../headless/support/ffmpegTools';
+import { addPenDot } from '../support/canvasProbe';
 import { expect, test } from '../support/guardedTest';
 import { PRIVATE_TAG_PATTERN, writeFullHdClip } from '../support/phoneClip';
 import {
-  chooseTool,
   exportMedia,
-  getCanvas,
   getEffectSwitch,
   getEffectSwitches,
   getSamplePath,
   openInEditor,
   runAutoFaces,
-  waitForEffect,
 } from '../support/previewApp';
 import { getVideoDetails, MAX_MASKED_DETAIL, MIN_VISIBLE_DETAIL } from '../support/pixelMeasures';
 
@@ -25,6 +27,12 @@ function getFaceDetails(outputPath: string, faceIndex: number): Promise<number[]
 
 function hashAudioPackets(path: string): string {
   return runFfmpeg`-i ${path} -map 0:a -c copy -f md5 pipe:1`.toString();
+}
+
+function getFirstPacketSeconds(path: string): number {
+  const report = runFfprobe`-of json -show_entries packet=pts_time ${path}`;
+  const packets: { pts_time: string }[] = JSON.parse(report.toString()).packets;
+  return Math.min(...packets.map(packet => Number(packet.pts_time)));
 }
 
 test('Auto Faces covers two people on every frame until they leave', async ({ page }) => {
@@ -55,10 +63,7 @@ test('a 20 s 1080p clip exports whole, smaller and without its location', async 
   const sourcePath = test.info().outputPath('source.mp4');
   writeFullHdClip(sourcePath);
   await openInEditor(page, sourcePath);
-  await chooseTool(page, 'Pen');
-  const { x, y, w, h } = await getStableBounds(getCanvas(page));
-  await page.touchscreen.tap(x + w / 2, y + h / 2);
-  await waitForEffect(page, 'Pen 1');
+  await addPenDot(page);
 
   const outputPath = await exportMedia(page);
 
@@ -68,4 +73,18 @@ test('a 20 s 1080p clip exports whole, smaller and without its location', async 
   expect(statSync(outputPath).size).toBeLessThan(statSync(sourcePath).size);
   expect(JSON.stringify(readMetadataTags(sourcePath))).toMatch(PRIVATE_TAG_PATTERN);
   expect(JSON.stringify(readMetadataTags(outputPath))).not.toMatch(PRIVATE_TAG_PATTERN);
+});
+
+test('a trimmed clip exports none of the picture or sound before its start', async ({ page }) => {
+  const sourcePath = test.info().outputPath('trimmed.mp4');
+  // A copy that starts between two keyframes keeps the earlier packets behind an edit list.
+  runFfmpeg`-ss 4.8 -i ${getSamplePath(SAMPLES.car)} -c copy ${sourcePath}`;
+  await openInEditor(page, sourcePath);
+  await addPenDot(page);
+
+  const outputPath = await exportMedia(page);
+
+  expect(getFirstPacketSeconds(sourcePath)).toBeLessThan(-0.5);
+  expect(getFirstPacketSeconds(outputPath)).toBeGreaterThan(-0.1);
+  expect(getFrameTimestampsMs(outputPath)).toEqual(getFrameTimestampsMs(sourcePath));
 });

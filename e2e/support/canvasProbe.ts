@@ -2,7 +2,7 @@ import { test, type Locator, type Page } from '@playwright/test';
 import type { PixelBox } from '../../dev/samples/generator/svg';
 import type { Size } from '../../src/types/geometry';
 import type { PixelFrame } from '../../src/types/media';
-import { getCanvas } from './previewApp';
+import { chooseTool, getCanvas, waitForEffect } from './previewApp';
 import { decodePicture, getRetainedDetail } from './pixelMeasures';
 import type { PagePoint, Touchscreen } from './touch';
 
@@ -47,6 +47,13 @@ export async function setSlider(
     await getSliderPoint(page, name, 0.3),
     await getSliderPoint(page, name, value / 100),
   );
+}
+
+/** The quickest effect, for a test that only needs something to export. */
+export async function addPenDot(page: Page): Promise<void> {
+  await chooseTool(page, 'Pen');
+  await getCanvas(page).tap();
+  await waitForEffect(page, 'Pen 1');
 }
 
 export async function createCanvasProbe(

@@ -13,6 +13,9 @@ import type { Size } from '../../../src/types/geometry';
 import type { VideoEncodingOptions } from '../../../src/types/media';
 import { throwUnsupportedFile } from './videoInput';
 
+/** A decoder needs the one or two packets before time 0. */
+const MAX_PRIMING_SECONDS = 0.05;
+
 export interface Mp4Writer {
   /** `timing` is in seconds. */
   encodeFrame(pixels: Uint8Array, timing: { timestamp: number; duration: number }): Promise<void>;
@@ -28,7 +31,10 @@ async function addAudioCopy(output: Output, track: InputAudioTrack): Promise<() 
   output.addAudioTrack(source);
   return async () => {
     for await (const packet of new EncodedPacketSink(track).packets()) {
-      await source.add(packet, { decoderConfig });
+      // Sound that an edit list trimmed off must not travel hidden in the export.
+      if (packet.timestamp >= -MAX_PRIMING_SECONDS) {
+        await source.add(packet, { decoderConfig });
+      }
     }
   };
 }
