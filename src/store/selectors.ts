@@ -7,6 +7,8 @@ export const selectIsImporting = (state: RootState) => state.projects.isImportin
 
 export const selectJob = (state: RootState) => state.job.current;
 export const selectIsJobRunning = (state: RootState) => state.job.current?.state === 'running';
+export const selectRunningJobType = (state: RootState) =>
+  selectIsJobRunning(state) ? state.job.current?.type : undefined;
 export const selectExportResult = (state: RootState) => state.job.exportResult;
 
 export const selectProject = (state: RootState) => state.editor.project;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useEditorActions } from '../../hooks/editor/useEditorActions';
@@ -9,6 +9,8 @@ import {
 } from '../../hooks/editor/useEditorSession';
 import { useReviewMoments } from '../../hooks/editor/useReviewMoments';
 import { useTrackingOutcome } from '../../hooks/editor/useTrackingOutcome';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectRunningJobType } from '../../store/selectors';
 import type { Project } from '../../types/project';
 import { ExportSheet } from '../export/ExportSheet';
 import { EditorCanvas } from './canvas/EditorCanvas';
@@ -40,12 +42,19 @@ function WorkspaceLayout({ onBack }: Pick<EditorWorkspaceProps, 'onBack'>) {
   const moments = useReviewMoments();
   const { panelHeight, ...listHeights } = useEditorLayout(project);
   const [isExportVisible, setIsExportVisible] = useState(false);
+  const isExporting = useAppSelector(state => selectRunningJobType(state) === 'export');
   useTrackingOutcome();
+
+  useEffect(() => {
+    // The export needs the hardware decoder that the preview holds.
+    if (isExporting) {
+      player.releasePlayer();
+    }
+  }, [isExporting, player]);
 
   function openExport() {
     discardPreview();
-    // The export needs the hardware decoder that the preview holds.
-    player.releasePlayer();
+    player.pause();
     setIsExportVisible(true);
   }
 

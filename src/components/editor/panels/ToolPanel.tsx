@@ -4,8 +4,7 @@ import { spacing } from '../../../config/theme';
 import { useViewState } from '../../../hooks/editor/useEditorSession';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import type { EditorTool } from '../../../store/editorViewStore';
-import type { RootState } from '../../../store/rootReducer';
-import { selectIsJobRunning, selectJob } from '../../../store/selectors';
+import { selectRunningJobType } from '../../../store/selectors';
 import { FacesPanel } from './FacesPanel';
 import { JobPanel } from './JobPanel';
 import { PenPanel } from './PenPanel';
@@ -23,13 +22,10 @@ interface ToolPanelProps {
   height: number;
 }
 
-function selectIsAnalysisRunning(state: RootState): boolean {
-  return selectIsJobRunning(state) && selectJob(state)?.type !== 'export';
-}
-
 export function ToolPanel({ height }: ToolPanelProps) {
   const tool = useViewState(view => view.tool);
-  const Panel = useAppSelector(selectIsAnalysisRunning) ? JobPanel : PANELS[tool];
+  const jobType = useAppSelector(selectRunningJobType);
+  const Panel = jobType === 'faces' || jobType === 'target' ? JobPanel : PANELS[tool];
   return (
     <View style={[styles.panel, { height }]}>
       <Panel />
