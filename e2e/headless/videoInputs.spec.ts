@@ -8,6 +8,7 @@ import {
   readMetadataTags,
   runExiftool,
   runFfmpeg,
+  runFfprobe,
 } from './support/ffmpegTools';
 import {
   createEffects,
@@ -160,6 +161,16 @@ test.describe('audio', () => {
 
     expect(getCodecNames(outputPath)).toEqual(['h264', 'aac']);
     expect(hashAudio(outputPath, 0)).toBe(hashAudio(path, 1));
+  });
+
+  test('sound that an edit list trims is not hidden in the export', () => {
+    const fullPath = createVideo('full.mp4', getPictureSource('320x240', 3));
+    runFfmpeg`-ss 2 -i ${fullPath} -c copy ${getTestPath('source.mp4')}`;
+
+    const outputPath = exportMedia(getTestPath('source.mp4'));
+
+    const storedSeconds = runFfprobe`-ignore_editlist 1 -select_streams a -show_entries stream=duration -of csv=p=0 ${outputPath}`;
+    expect(Number(storedSeconds.toString())).toBeLessThan(1.1);
   });
 
   test('another audio codec becomes AAC', () => {
