@@ -7,6 +7,9 @@ const DEPENDENCY_DIRECTORIES = [
   'node_modules/react-native-nitro-modules/android/core/main/java',
 ];
 
+/** The level of `kotlinVersion` in android/build.gradle. A newer kotlinc would accept more. */
+const KOTLIN_LANGUAGE_VERSION = '2.1';
+
 /** What kotlinc reports where a class of the Android SDK or of a Maven library is absent. */
 const ABSENT_CLASS_DIAGNOSTICS = [
   /\[UNRESOLVED_\w+\]/,
@@ -28,6 +31,8 @@ export function checkKotlinSemantics(): void {
     spawnCommand('kotlinc', [
       '-Xrender-internal-diagnostic-names',
       '-nowarn',
+      ...['-language-version', KOTLIN_LANGUAGE_VERSION],
+      ...['-api-version', KOTLIN_LANGUAGE_VERSION],
       ...['-d', outputDirectory],
       ...SOURCE_DIRECTORIES,
       ...DEPENDENCY_DIRECTORIES,
