@@ -1,5 +1,4 @@
 import { createContext, useContext, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { createPortraitLoader, type PortraitLoader } from '../../services/preview/portraitLoader';
@@ -14,6 +13,7 @@ import {
   type EditorViewStore,
 } from '../../store/editorViewStore';
 import type { Project } from '../../types/project';
+import { useAppStateListener } from '../useAppStateListener';
 import { useAppStore } from '../useAppStore';
 import { useServices } from '../useServices';
 
@@ -47,19 +47,19 @@ export function useNewEditorSession(project: Project): EditorSession {
     const unsubscribe = player.store.subscribe(({ positionMs }) =>
       session.playheadRatio.set(positionMs / (session.project.durationMs || 1)),
     );
-    const appStateSubscription = AppState.addEventListener('change', appState => {
-      // The system takes hardware decoders away from an app in the background.
-      if (appState !== 'active') {
-        player.releasePlayer();
-      }
-    });
     void player.seekTo(0);
     return () => {
       unsubscribe();
-      appStateSubscription.remove();
       player.releasePlayer();
     };
   }, [session]);
+
+  // The system takes hardware decoders away from an app in the background.
+  useAppStateListener(status => {
+    if (status !== 'active') {
+      session.player.releasePlayer();
+    }
+  });
 
   return session;
 }
