@@ -3,6 +3,8 @@ import type { FaceDetector, FileSystem, MediaEngine } from '../../src/services/i
 import { applyFaults, hasParameterValue, type Operation } from './queryParameters';
 import { CACHE_DIRECTORY } from './standIns/browserFileSystem';
 
+const MEDIA_PATH_PATTERN = /\/(imports|captures)\//;
+
 type AsyncMethod<Args extends unknown[], Result> = (...args: Args) => Promise<Result>;
 
 function addFaults<Args extends unknown[], Result>(
@@ -53,6 +55,9 @@ export function addFileSystemFaults(fileSystem: FileSystem): FileSystem {
   return {
     ...fileSystem,
     listDirectory: addFaults('list', fileSystem.listDirectory),
+    exists: async path =>
+      !(hasParameterValue('disk', 'lost') && MEDIA_PATH_PATTERN.test(path)) &&
+      fileSystem.exists(path),
     readText: addFaults('open', fileSystem.readText),
     async moveFile(sourcePath, targetPath) {
       // A save also ends with a move, which is not an import.

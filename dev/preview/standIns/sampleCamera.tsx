@@ -90,6 +90,10 @@ export function createSampleCamera(blobStore: BlobStore): CameraCapture {
       startRecording: options => startRecording(videoRef.current!, options, recordsAudio),
     }));
 
+    if (hasParameterValue('camera', 'crash')) {
+      throw new Error('The query has camera=crash');
+    }
+
     return (
       <video
         ref={videoRef}
