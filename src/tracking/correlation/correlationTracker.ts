@@ -35,6 +35,7 @@ const REFERENCE_INTERVAL_MS = 1000 / 30;
 /** Motion is not extrapolated further: a screen recording can hold one frame for seconds. */
 const MAX_INTERVAL_MS = 200;
 
+/** What the object usually scores starts between a rigid and a turning one, and adapts in 1 s. */
 const INITIAL_USUAL_QUALITY = 0.6;
 const USUAL_QUALITY_LEARNING_RATE = 0.05;
 

@@ -21,6 +21,7 @@ const AREA_SIDE = 32;
 const SEARCHED_RADIUS = 1.5;
 /** How many earlier proposals are skipped, so that one look-alike cannot take every attempt. */
 const REMEMBERED_PROPOSAL_COUNT = 2;
+/** A memory of about 10 frames: colours are compared directly, so they must follow the lighting. */
 const THUMBNAIL_LEARNING_RATE = 0.1;
 
 /** Proposes where a missing object may be, by comparing colour thumbnails over a large area. */
