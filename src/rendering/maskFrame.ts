@@ -1,60 +1,31 @@
 import type { Mask } from '../types/effect';
 import type { PixelRect, Size } from '../types/geometry';
 import type { PixelFrame } from '../types/media';
-import { drawEffects } from './drawEffects';
-import { getFillSourceRect } from './fills';
 import { getMaskLayers, type MaskLayer } from './maskLayers';
-import {
-  getFullRect,
-  hasOverlap,
-  intersectRects,
-  mergeRects,
-  roundRectOutward,
-  splitRect,
-  uniteRects,
-} from './pixelRects';
-import { BYTES_PER_PIXEL, copyToImage, createSurface, readCanvasPixels } from './rasterImages';
+import { drawTile, planTile, type MaskTile } from './maskTiles';
+import { hasOverlap, mergeRects, splitRect } from './pixelRects';
+import { BYTES_PER_PIXEL, readCanvasPixels } from './rasterImages';
 import type { SkiaApi } from './skiaApi';
 import { runInScope } from './skiaScope';
 
-interface Tile {
-  rect: PixelRect;
-  /** The original pixels that the tile's layers read. */
-  sourceRect: PixelRect;
-}
-
 /** Bounds the duration and the memory of one step. */
 const MAX_TILE_SIDE = 1024;
-/** Mipmaps are exact means only while the sides are even, and must agree between tiles. */
-const SOURCE_ALIGNMENT = 32;
 
-function planTiles(layers: MaskLayer[], frameSize: Size): Tile[] {
-  const rects = mergeRects(layers.map(layer => layer.bounds));
-  return rects
+function planTiles(layers: MaskLayer[], frameSize: Size): MaskTile[] {
+  return mergeRects(layers.map(layer => layer.bounds))
     .flatMap(rect => splitRect(rect, MAX_TILE_SIDE))
-    .map(rect => {
-      const sourceRect = layers
-        .filter(({ bounds }) => hasOverlap(bounds, rect))
-        .map(({ fill, bounds }) => getFillSourceRect(fill, frameSize, intersectRects(bounds, rect)))
-        .reduce(uniteRects, rect);
-      const alignedRect = roundRectOutward(sourceRect, SOURCE_ALIGNMENT);
-      return { rect, sourceRect: intersectRects(alignedRect, getFullRect(frameSize)) };
-    });
+    .map(rect => planTile(layers, frameSize, rect));
 }
 
-function renderTile(skia: SkiaApi, frame: PixelFrame, layers: MaskLayer[], tile: Tile): Uint8Array {
-  return runInScope(skia, scope => {
-    const image = scope.retainObject(copyToImage(skia, frame, tile.sourceRect), 'Image.MakeImage');
-    const canvas = createSurface(scope, tile.rect).getCanvas();
-    drawEffects(
-      skia,
-      canvas,
-      { image, rect: tile.sourceRect, frameSize: frame },
-      layers,
-      tile.rect,
-    );
-    return readCanvasPixels(skia, canvas, tile.rect);
-  });
+function renderTile(
+  skia: SkiaApi,
+  frame: PixelFrame,
+  layers: MaskLayer[],
+  tile: MaskTile,
+): Uint8Array {
+  return runInScope(skia, scope =>
+    readCanvasPixels(skia, drawTile(scope, frame, layers, tile).getCanvas(), tile.rect),
+  );
 }
 
 function pastePixels(frame: PixelFrame, rect: PixelRect, pixels: Uint8Array): void {

@@ -2,12 +2,26 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { Mask } from '../types/effect';
 import type { Size } from '../types/geometry';
 import type { PixelFrame } from '../types/media';
-import { drawEffects } from './drawEffects';
-import { getMaskLayers } from './maskLayers';
+import { getMaskLayers, type MaskLayer } from './maskLayers';
+import { drawTile, planTile, type MaskTile } from './maskTiles';
 import { getFullRect } from './pixelRects';
-import { copyToImage, createSurface } from './rasterImages';
+import { copyToImage, type PlacedImage } from './rasterImages';
 import type { SkiaApi } from './skiaApi';
 import { requireResult, runInScope } from './skiaScope';
+
+function renderTileImage(
+  skia: SkiaApi,
+  frame: PixelFrame,
+  layers: MaskLayer[],
+  tile: MaskTile,
+): SkImage {
+  return runInScope(skia, scope =>
+    requireResult(
+      drawTile(scope, frame, layers, tile).makeImageSnapshot(),
+      'Surface.makeImageSnapshot',
+    ),
+  );
+}
 
 /** A raster image of `frame` under `masks`, which the caller disposes. `frame` is not changed. */
 export function renderMaskedImage(
@@ -18,13 +32,27 @@ export function renderMaskedImage(
 ): SkImage {
   const rect = getFullRect(frame);
   const layers = getMaskLayers(masks, frame, sourceSize);
-  if (layers.length === 0) {
-    return copyToImage(skia, frame, rect);
+  return layers.length === 0
+    ? copyToImage(skia, frame, rect)
+    : renderTileImage(skia, frame, layers, { rect, sourceRect: rect });
+}
+
+/**
+ * The part of the masked frame that `addedMask` changes, or `undefined` if it is outside the frame.
+ * A stroke under the finger then costs its own area, and not the frame with every other mask.
+ */
+export function renderMaskPatch(
+  skia: SkiaApi,
+  frame: PixelFrame,
+  sourceSize: Size,
+  masks: Mask[],
+  addedMask: Mask,
+): PlacedImage | undefined {
+  const [addedLayer] = getMaskLayers([addedMask], frame, sourceSize);
+  if (!addedLayer) {
+    return undefined;
   }
-  return runInScope(skia, scope => {
-    const image = scope.retainObject(copyToImage(skia, frame, rect), 'Image.MakeImage');
-    const surface = createSurface(scope, frame);
-    drawEffects(skia, surface.getCanvas(), { image, rect, frameSize: frame }, layers, rect);
-    return requireResult(surface.makeImageSnapshot(), 'Surface.makeImageSnapshot');
-  });
+  const layers = getMaskLayers([...masks, addedMask], frame, sourceSize);
+  const tile = planTile(layers, frame, addedLayer.bounds);
+  return { image: renderTileImage(skia, frame, layers, tile), rect: tile.rect };
 }

@@ -1,4 +1,4 @@
-import { renderMaskedImage } from '../../src/rendering/previewImage';
+import { renderMaskedImage, renderMaskPatch } from '../../src/rendering/previewImage';
 import { encodeThumbnail } from '../../src/rendering/thumbnail';
 import { generateFrame } from '../fakes/generatedMediaEngine';
 import { getTestSkia } from '../support/skia';
@@ -14,6 +14,18 @@ import { convertToFrame, decodeJpeg, renderCopy } from './renderHelpers';
 
 const skia = getTestSkia();
 const isAnyPixel = () => true;
+
+test('a patch under a stronger mask shows what the whole masked frame shows there', () => {
+  const frame = createTexturedFrame(320, 192);
+  const strongMask = createBoxMask(frame, [20, 20, 150, 120], 'solid');
+  const addedMask = createBoxMask(frame, [100, 60, 300, 170], 'mosaic');
+  const readExpected = createReader(renderCopy(frame, [strongMask, addedMask]));
+
+  const { image, rect } = renderMaskPatch(skia, frame, frame, [strongMask], addedMask);
+
+  const readShifted = (x, y, ...rest) => readExpected(x + rect.left, y + rect.top, ...rest);
+  expect(getMaxError(convertToFrame(image), readShifted, isAnyPixel)).toBeLessThanOrEqual(1);
+});
 
 describe('renderMaskedImage', () => {
   const frame = createTexturedFrame(320, 192);

@@ -11,7 +11,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import { useEditorSession } from '../../../hooks/editor/useEditorSession';
 import { useServices } from '../../../hooks/useServices';
-import { renderMaskedImage } from '../../../rendering/previewImage';
+import { renderMaskedImage, renderMaskPatch } from '../../../rendering/previewImage';
 import { recordScene } from './recordScene';
 import type { Scene } from './scene';
 import type { SceneStore } from './useScene';
@@ -38,7 +38,7 @@ export const SceneView = memo(function SceneView({ sceneStore }: SceneViewProps)
   useEffect(() => {
     let masked: (Pick<Scene, 'frame' | 'masks'> & { image: SkImage }) | undefined;
 
-    /** Zooming and selecting change the overlays only, so they reuse the masked image. */
+    /** Zooming, selecting and drawing leave the effects unchanged, so they reuse this image. */
     function getMaskedImage({ frame, masks }: Scene): SkImage {
       if (masked?.frame !== frame || masked.masks !== masks) {
         const image = renderMaskedImage(skia, frame, project, masks);
@@ -48,10 +48,18 @@ export const SceneView = memo(function SceneView({ sceneStore }: SceneViewProps)
       return masked.image;
     }
 
+    function showScene(scene: Scene) {
+      const { frame, masks, draftMask } = scene;
+      const image = getMaskedImage(scene);
+      const patch = draftMask ? renderMaskPatch(skia, frame, project, masks, draftMask) : undefined;
+      scheduleOnUI(replacePicture, picture, recordScene(scene, { image, patch }));
+      patch?.image.dispose();
+    }
+
     const unsubscribe = sceneStore.subscribe(({ scene }) => {
       try {
         if (scene) {
-          scheduleOnUI(replacePicture, picture, recordScene(scene, getMaskedImage(scene)));
+          showScene(scene);
         }
       } catch {
         player.store.setState({ error: 'renderFailed' });

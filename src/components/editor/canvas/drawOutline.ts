@@ -15,7 +15,7 @@ import type { PenStroke } from '../../../types/effect';
 import type { NormalizedBox, ViewPoint, ViewRect } from '../../../types/geometry';
 import type { Outline } from './scene';
 
-export function toSkRect({ viewX, viewY, width, height }: ViewRect) {
+function toSkRect({ viewX, viewY, width, height }: ViewRect) {
   return { x: viewX, y: viewY, width, height };
 }
 

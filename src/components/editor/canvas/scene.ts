@@ -22,6 +22,8 @@ export interface Outline {
 export interface Scene {
   frame: PixelFrame;
   masks: Mask[];
+  /** The Pen's mask that is not an effect yet. */
+  draftMask: Mask | null;
   outlines: Outline[];
   canvasSize: Size;
   frameRect: ViewRect;
@@ -77,7 +79,7 @@ function getBrush(view: EditorViewState, frameRect: ViewRect): Scene['brush'] {
   return view.isBrushPreviewVisible ? { center, radius } : null;
 }
 
-/** The Pen's mask that is not an effect yet: the shape under the finger, or the brush preview. */
+/** The shape under the finger, or the brush preview. */
 function getDraftShape(view: EditorViewState, brush: Scene['brush'], frameRect: ViewRect) {
   if (view.draftShape || !brush) {
     return view.draftShape;
@@ -91,13 +93,11 @@ export function createScene(input: SceneInput): Scene {
   const frameRect = getFrameRect(view.canvasSize, sourceSize, view.viewport);
   const brush = getBrush(view, frameRect);
   const draftShape = getDraftShape(view, brush, frameRect);
-  const masks = draftShape
-    ? [...input.masks, { ...view.penAppearance, shape: draftShape }]
-    : input.masks;
 
   return {
     frame,
-    masks: view.isComparing ? [] : masks,
+    masks: view.isComparing ? [] : input.masks,
+    draftMask: draftShape && { ...view.penAppearance, shape: draftShape },
     outlines: view.isComparing ? [] : getOutlines(input),
     canvasSize: view.canvasSize,
     frameRect,
