@@ -9,6 +9,7 @@ import { useOpenSystemSettings } from './useOpenSystemSettings';
 const NOTICE_KINDS = [
   'noFacesFound',
   'noNewFacesFound',
+  'photoRecovered',
   'recordingRecovered',
   'recordingInterrupted',
   'recordingLimitReached',

@@ -1,12 +1,15 @@
 import type { StoredProject } from '../services/interfaces';
 import type { RootState } from './rootReducer';
+import { isJobInProgress } from './slices/jobSlice';
 
 export const selectProjectsStatus = (state: RootState) => state.projects.status;
 export const selectProjectSummaries = (state: RootState) => state.projects.summaries;
 export const selectIsImporting = (state: RootState) => state.projects.isImporting;
 
 export const selectJob = (state: RootState) => state.job.current;
-export const selectIsJobRunning = (state: RootState) => state.job.current?.state === 'running';
+/** Also true for a queued job. */
+export const selectIsJobRunning = ({ job }: RootState) =>
+  job.current !== null && isJobInProgress(job.current);
 export const selectRunningJobType = (state: RootState) =>
   selectIsJobRunning(state) ? state.job.current?.type : undefined;
 export const selectExportResult = (state: RootState) => state.job.exportResult;
@@ -32,6 +35,6 @@ export function selectStoredProject({ editor, job }: RootState): StoredProject |
   if (!editor.project) {
     return undefined;
   }
-  const pendingJob = job.current?.state === 'running' ? job.current.request : null;
+  const pendingJob = job.current && isJobInProgress(job.current) ? job.current.request : null;
   return { project: editor.project, effectSet: editor.effectSet, pendingJob };
 }

@@ -1,4 +1,5 @@
 import { getProjectId } from '../../src/services/storage/storageLayout';
+import { selectIsJobRunning } from '../../src/store/selectors';
 import { getLabels, listPaths } from '../store/testApp';
 import type { World } from './faultWorld';
 import { CLIP, LONG_STROKE_Y, SECRET_COLOR } from './scenarios';
@@ -17,7 +18,7 @@ export function listOrphanPaths(world: World) {
 export function expectNothingLeftOpen(world: World) {
   expect(world.services.mediaEngine.getOpenHandleCount()).toBe(0);
   expect(world.services.backgroundJob.notificationTitle).toBeNull();
-  expect(world.getState().job.current?.state).not.toBe('running');
+  expect(selectIsJobRunning(world.getState())).toBe(false);
   expect(world.getState().projects.isImporting).toBe(false);
 }
 

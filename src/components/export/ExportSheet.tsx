@@ -9,6 +9,7 @@ import {
   selectProject,
   selectSettings,
 } from '../../store/selectors';
+import { isJobInProgress } from '../../store/slices/jobSlice';
 import { cancelJob, dismissJob } from '../../store/thunks/jobThunks';
 import { BottomSheet } from '../common/BottomSheet';
 import { ConfirmDialog } from '../common/ConfirmDialog';
@@ -39,7 +40,7 @@ export function ExportSheet({ isVisible, onClose, onReview }: ExportSheetProps) 
   /** A toast's Retry can start an export while the sheet is closed. The sheet then opens itself. */
   const [isOpenedByJob, setIsOpenedByJob] = useState(false);
 
-  const isRunning = job?.state === 'running';
+  const isRunning = job !== null && isJobInProgress(job);
   if (isRunning && !isOpenedByJob && job.request.type === 'export') {
     setIsOpenedByJob(true);
     setOptions({ mode: job.request.mode, includeAudio: job.request.includeAudio });

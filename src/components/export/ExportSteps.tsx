@@ -5,7 +5,7 @@ import { useAsyncResult } from '../../hooks/useAsyncResult';
 import { useServices } from '../../hooks/useServices';
 import type { ExportOptions } from '../../services/interfaces';
 import { selectEffectSet, selectExportResult } from '../../store/selectors';
-import type { CurrentJob } from '../../store/slices/jobSlice';
+import { isJobInProgress, type CurrentJob } from '../../store/slices/jobSlice';
 import { cancelJob, startJob } from '../../store/thunks/jobThunks';
 import type { Project } from '../../types/project';
 import { ConfirmDialog } from '../common/ConfirmDialog';
@@ -46,7 +46,7 @@ export function ExportSteps(props: ExportStepsProps) {
   }
 
   function renderStep() {
-    if (job?.state === 'running') {
+    if (job && isJobInProgress(job)) {
       return (
         <ExportProgressView
           job={job}

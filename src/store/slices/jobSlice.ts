@@ -6,6 +6,7 @@ import type { AnalysisJob } from '../../types/job';
 
 export interface CurrentJob extends AnalysisJob {
   request: JobRequest;
+  /** When the job began to run or, until then, when it was queued. */
   startedAtMs: number;
 }
 
@@ -21,13 +22,18 @@ export interface JobSliceState {
   exportResult: ExportResult | null;
 }
 
+/** A queued job waits only for a cancelled one's codecs, so the user sees it as running. */
+export function isJobInProgress(job: AnalysisJob): boolean {
+  return job.state === 'queued' || job.state === 'running';
+}
+
 const initialState: JobSliceState = { current: null, exportResult: null };
 
 export const jobSlice = createSlice({
   name: 'job',
   initialState,
   reducers: {
-    jobStarted: {
+    jobQueued: {
       prepare: (projectId: string, request: JobRequest) => ({
         payload: { id: createId(), projectId, request, startedAtMs: Date.now() },
       }),
@@ -36,8 +42,14 @@ export const jobSlice = createSlice({
         action: PayloadAction<Pick<CurrentJob, 'id' | 'projectId' | 'request' | 'startedAtMs'>>,
       ) {
         const { type } = action.payload.request;
-        state.current = { ...action.payload, type, state: 'running', progress: 0, error: null };
+        state.current = { ...action.payload, type, state: 'queued', progress: 0, error: null };
       },
+    },
+    jobStarted({ current }, action: PayloadAction<{ startedAtMs: number }>) {
+      if (current) {
+        current.state = 'running';
+        current.startedAtMs = action.payload.startedAtMs;
+      }
     },
     jobProgressed({ current }, action: PayloadAction<number>) {
       if (current) {
@@ -69,6 +81,7 @@ export const jobSlice = createSlice({
 });
 
 export const {
+  jobQueued,
   jobStarted,
   jobProgressed,
   jobCompleted,

@@ -2,7 +2,7 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { createId } from '../../domain/createId';
 import type { ErrorCode } from '../../types/errors';
 import type { JobType } from '../../types/job';
-import { jobDismissed, jobStarted } from './jobSlice';
+import { jobDismissed, jobQueued } from './jobSlice';
 
 export type ToastKind =
   | 'importFailed'
@@ -20,7 +20,8 @@ export type ToastKind =
   | 'noNewFacesFound'
   | 'recordingInterrupted'
   | 'recordingLimitReached'
-  | 'recordingRecovered';
+  | 'recordingRecovered'
+  | 'photoRecovered';
 
 export interface Toast {
   id: string;
@@ -61,7 +62,7 @@ export const toastSlice = createSlice({
   },
   extraReducers: builder => {
     // The Retry of a failed job must not outlive that job.
-    builder.addMatcher(isAnyOf(jobStarted, jobDismissed), state => {
+    builder.addMatcher(isAnyOf(jobQueued, jobDismissed), state => {
       if (state.current && Object.values(JOB_FAILURE_TOAST_KINDS).includes(state.current.kind)) {
         state.current = null;
       }

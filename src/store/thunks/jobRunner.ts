@@ -5,7 +5,7 @@ import type { ErrorCode } from '../../types/errors';
 import type { JobContext, JobType } from '../../types/job';
 import type { Project } from '../../types/project';
 import { selectEffectSet } from '../selectors';
-import { jobCompleted, jobFailed, jobProgressed } from '../slices/jobSlice';
+import { jobCompleted, jobFailed, jobProgressed, jobStarted } from '../slices/jobSlice';
 import { JOB_FAILURE_TOAST_KINDS, toastShown } from '../slices/toastSlice';
 import type { AppThunk } from '../thunkTypes';
 import { runFaceJob, runTargetJob, type JobCompletion } from './analysisThunks';
@@ -65,6 +65,7 @@ export function runJob(
     if (signal.aborted) {
       return;
     }
+    dispatch(jobStarted({ startedAtMs: Date.now() }));
     const effectSetBefore = selectEffectSet(getState());
     try {
       services.backgroundJob.startBackgroundJob(getJobTitle(request.type));

@@ -1,7 +1,7 @@
 import type { JobRequest } from '../../services/interfaces';
 import { ignoreError } from '../../services/storage/ignoreError';
 import { selectExportResult, selectIsJobRunning, selectJob, selectProject } from '../selectors';
-import { jobCancelled, jobDismissed, jobStarted } from '../slices/jobSlice';
+import { jobCancelled, jobDismissed, jobQueued } from '../slices/jobSlice';
 import type { AppThunk } from '../thunkTypes';
 import { failJob, runJob } from './jobRunner';
 import { savePendingJob } from './saveThunks';
@@ -53,7 +53,7 @@ export function startJob(request: JobRequest): AppThunk {
     pendingWork.jobRun = previousRun.then(() =>
       dispatch(runJob(project, request, controller.signal)),
     );
-    dispatch(jobStarted(project.id, request));
+    dispatch(jobQueued(project.id, request));
     await Promise.all([dispatch(savePendingJob()), pendingWork.jobRun]);
   };
 }
@@ -93,7 +93,7 @@ export function dismissJob(): AppThunk {
 /** Shows a job that was running when the process ended as failed, once. */
 export function restoreInterruptedJob(projectId: string, request: JobRequest): AppThunk<void> {
   return dispatch => {
-    dispatch(jobStarted(projectId, request));
+    dispatch(jobQueued(projectId, request));
     dispatch(failJob(request.type, 'interrupted'));
     void dispatch(savePendingJob());
   };

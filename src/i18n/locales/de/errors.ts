@@ -34,6 +34,7 @@ export const errors: Translations['errors'] = {
     shareFailed: 'Teilen fehlgeschlagen',
     noFacesFound: 'Keine Gesichter gefunden',
     noNewFacesFound: 'Keine neuen Gesichter gefunden',
+    photoRecovered: 'Foto wiederhergestellt',
     recordingRecovered: 'Aufnahme wiederhergestellt',
     recordingInterrupted: 'Aufnahme unterbrochen',
     recordingLimitReached: 'Aufnahme beendet',
@@ -41,6 +42,7 @@ export const errors: Translations['errors'] = {
   toastBodies: {
     noFacesFound: 'Verdecke Übersehenes mit dem Stift.',
     noNewFacesFound: 'Die Gesichter bleiben unverändert. Verdecke mehr mit dem Stift.',
+    photoRecovered: 'Es wurde zuvor nicht gespeichert und liegt jetzt bei deinen Projekten.',
     recordingRecovered: 'Sie wurde abgebrochen und liegt jetzt bei deinen Projekten.',
     recordingInterrupted: 'Alles bis zu diesem Moment bleibt erhalten.',
     recordingLimitReached: 'Videos dürfen bis zu 10 Minuten lang sein.',

@@ -34,6 +34,7 @@ export const errors = {
     shareFailed: 'Sharing failed',
     noFacesFound: 'No faces found',
     noNewFacesFound: 'No new faces found',
+    photoRecovered: 'Photo recovered',
     recordingRecovered: 'Recording recovered',
     recordingInterrupted: 'Recording interrupted',
     recordingLimitReached: 'Recording stopped',
@@ -41,6 +42,7 @@ export const errors = {
   toastBodies: {
     noFacesFound: 'Use the Pen to cover anything that was missed.',
     noNewFacesFound: 'Your faces are unchanged. Use the Pen to cover more.',
+    photoRecovered: 'It was not saved earlier, and is now among your projects.',
     recordingRecovered: 'It was cut short, and is now among your projects.',
     recordingInterrupted: 'Everything up to that moment is kept.',
     recordingLimitReached: 'Videos can be up to 10 minutes long.',

@@ -34,6 +34,7 @@ export const errors: Translations['errors'] = {
     shareFailed: 'Error al compartir',
     noFacesFound: 'No se encontraron caras',
     noNewFacesFound: 'No hay caras nuevas',
+    photoRecovered: 'Foto recuperada',
     recordingRecovered: 'Grabación recuperada',
     recordingInterrupted: 'Grabación interrumpida',
     recordingLimitReached: 'Grabación detenida',
@@ -41,6 +42,7 @@ export const errors: Translations['errors'] = {
   toastBodies: {
     noFacesFound: 'Usa el Pincel para cubrir lo que falte.',
     noNewFacesFound: 'Las caras no cambiaron. Usa el Pincel para cubrir más.',
+    photoRecovered: 'No se había guardado y ya está en tus proyectos.',
     recordingRecovered: 'Se cortó antes de tiempo y ya está en tus proyectos.',
     recordingInterrupted: 'Se conserva todo hasta ese momento.',
     recordingLimitReached: 'Los vídeos pueden durar hasta 10 minutos.',

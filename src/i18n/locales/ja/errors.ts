@@ -33,6 +33,7 @@ export const errors: SingleFormTranslations['errors'] = {
     shareFailed: '共有できませんでした',
     noFacesFound: '顔が見つかりません',
     noNewFacesFound: '新しい顔は見つかりません',
+    photoRecovered: '写真を復元しました',
     recordingRecovered: '録画を復元しました',
     recordingInterrupted: '録画が中断されました',
     recordingLimitReached: '録画を停止しました',
@@ -40,6 +41,7 @@ export const errors: SingleFormTranslations['errors'] = {
   toastBodies: {
     noFacesFound: '見落とされた部分はペンで隠せます。',
     noNewFacesFound: '顔の設定はそのままです。ほかの部分はペンで隠せます。',
+    photoRecovered: '保存できなかった写真をプロジェクトに追加しました。',
     recordingRecovered: '途中で終了した録画をプロジェクトに追加しました。',
     recordingInterrupted: '中断までの映像は保存されています。',
     recordingLimitReached: 'ビデオは10分までです。',

@@ -33,6 +33,7 @@ export const errors: SingleFormTranslations['errors'] = {
     shareFailed: '分享失败',
     noFacesFound: '未找到人脸',
     noNewFacesFound: '未找到新的人脸',
+    photoRecovered: '已恢复照片',
     recordingRecovered: '已恢复录像',
     recordingInterrupted: '录像被中断',
     recordingLimitReached: '录像已停止',
@@ -40,6 +41,7 @@ export const errors: SingleFormTranslations['errors'] = {
   toastBodies: {
     noFacesFound: '可用画笔遮盖遗漏的内容。',
     noNewFacesFound: '现有人脸保持不变。可用画笔遮盖更多内容。',
+    photoRecovered: '这张照片之前未能保存，现已加入你的项目。',
     recordingRecovered: '这段录像意外中止，现已加入你的项目。',
     recordingInterrupted: '中断前的内容已保留。',
     recordingLimitReached: '视频最长 10 分钟。',
