@@ -4,8 +4,9 @@ import {
   importMedia,
 } from '../../src/store/thunks/importThunks';
 import { openProject } from '../../src/store/thunks/editorThunks';
-import { deleteProject } from '../../src/store/thunks/projectThunks';
+import { deleteAllProjects, deleteProject } from '../../src/store/thunks/projectThunks';
 import { flushProject } from '../../src/store/thunks/saveThunks';
+import { restartServices } from '../fakes/createTestServices';
 import { createGate } from '../fakes/gate';
 import { TEST_PHOTO, TEST_VIDEO } from '../fakes/testMedia';
 import {
@@ -157,6 +158,44 @@ describe('importing a capture', () => {
     expect(listPaths(app)).toEqual([path]);
 
     await relaunched.dispatch(deleteProject(summaries[0].id));
+    expect(listPaths(app)).toEqual([]);
+  });
+});
+
+describe('a photo whose move out of the cache is refused', () => {
+  const PHOTO_PATH = '/cache/shot.jpg';
+  const refuseMoves = operation =>
+    operation === 'moveFile' ? failWith('writeFailed')() : undefined;
+
+  let app;
+  beforeEach(async () => {
+    app = await launchApp();
+    await app.services.mediaEngine.addPhoto(PHOTO_PATH, TEST_PHOTO);
+    app.services.fileSystem.setHook(refuseMoves);
+    await app.dispatch(importCapture({ path: PHOTO_PATH, mediaType: 'photo' }));
+    app.services.fileSystem.setHook(undefined);
+  });
+
+  test('shows the cause', () => {
+    expect(getToast(app)).toEqual({ kind: 'importFailed', error: 'writeFailed' });
+  });
+
+  test('is recovered at the next launch', async () => {
+    const relaunched = await relaunchApp(app);
+    expect(relaunched.getState().projects.summaries).toMatchObject([
+      { mediaType: 'photo', origin: 'camera' },
+    ]);
+    expect(getToast(relaunched)).toEqual({ kind: 'photoRecovered', error: null });
+  });
+
+  test('is not swept by a launch at which the move is refused again', async () => {
+    const services = restartServices(app.services);
+    services.fileSystem.setHook(refuseMoves);
+    expect(listPaths(await launchApp(services))).toEqual([PHOTO_PATH]);
+  });
+
+  test('is deleted with all projects', async () => {
+    await app.dispatch(deleteAllProjects());
     expect(listPaths(app)).toEqual([]);
   });
 });

@@ -40,7 +40,7 @@ export interface ProjectStore {
   /** Moves a capture to where it survives a kill, unless it is there already. */
   retainCapture(file: MediaFile): Promise<MediaFile>;
 
-  /** The captures that had no project at launch, and still have none. */
+  /** The captures that were found at launch or retained since, and still have no project. */
   listOrphanCaptures(): Promise<MediaFile[]>;
 
   /** Lists a retained capture as an unreadable project, so that the user can delete it. */

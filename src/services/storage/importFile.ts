@@ -5,11 +5,12 @@ import type { Project } from '../../types/project';
 import type { AppServices, MediaFile } from '../interfaces';
 import { probeMedia } from '../probeMedia';
 import { ignoreError } from './ignoreError';
+import { addPendingCapture } from './pendingCaptures';
 import { updateThumbnail } from './updateThumbnail';
 
 type ImportServices = Pick<
   AppServices,
-  'fileSystem' | 'mediaEngine' | 'projectStore' | 'thumbnailRenderer'
+  'fileSystem' | 'keyValueStore' | 'mediaEngine' | 'projectStore' | 'thumbnailRenderer'
 >;
 
 /** The causes that lie in the file itself, so that a second attempt would fail too. */
@@ -41,7 +42,10 @@ export async function importCapturedFile(
   services: ImportServices,
   file: MediaFile,
 ): Promise<string> {
-  const retainedFile = await services.projectStore.retainCapture(file);
+  const retainedFile = await services.projectStore.retainCapture(file).catch(async error => {
+    await addPendingCapture(services.keyValueStore, file).catch(ignoreError);
+    throw error;
+  });
   try {
     return await importFile(services, retainedFile, 'camera');
   } catch (error) {

@@ -170,13 +170,15 @@ export function createProjectStore(services: StorageServices): ProjectStore {
     unsavedProjects.clear();
   }
 
-  async function retainCapture(file: MediaFile): Promise<MediaFile> {
+  async function retainCapture(catalog: Catalog, file: MediaFile): Promise<MediaFile> {
     if (file.path.startsWith(`${getDirectoryPath(fileSystem, 'captures')}/`)) {
       return file;
     }
-    const path = getCapturePath(fileSystem, createId(), file.mediaType);
-    await fileSystem.moveFile(file.path, path);
-    return { ...file, path };
+    const id = createId();
+    const retainedFile = { ...file, path: getCapturePath(fileSystem, id, file.mediaType) };
+    await fileSystem.moveFile(file.path, retainedFile.path);
+    catalog.orphanCaptures.set(id, retainedFile);
+    return retainedFile;
   }
 
   async function markCaptureUnreadable(catalog: Catalog, file: MediaFile): Promise<void> {
@@ -214,7 +216,7 @@ export function createProjectStore(services: StorageServices): ProjectStore {
         return files.reduce((total, { byteCount }) => total + byteCount, 0);
       }),
     createRecordingPath: () => enqueue(async () => getCapturePath(fileSystem, createId(), 'video')),
-    retainCapture: file => enqueue(() => retainCapture(file)),
+    retainCapture: file => enqueue(catalog => retainCapture(catalog, file)),
     listOrphanCaptures: () => enqueue(async catalog => [...catalog.orphanCaptures.values()]),
     markCaptureUnreadable: file => enqueue(catalog => markCaptureUnreadable(catalog, file)),
   };

@@ -1,4 +1,5 @@
 import { ignoreError } from '../../services/storage/ignoreError';
+import { retainPendingCaptures } from '../../services/storage/pendingCaptures';
 import { loadSettings, saveSettings } from '../../services/storage/settingsStorage';
 import type { Settings } from '../../types/settings';
 import { selectProjectsStatus, selectProjectSummaries, selectSettings } from '../selectors';
@@ -29,7 +30,9 @@ function launchApp(): AppThunk {
   return async (dispatch, _getState, { services }) => {
     const [settings] = await Promise.all([
       loadSettings(services.keyValueStore),
-      services.fileSystem.deleteTemporaryFiles().catch(ignoreError),
+      retainPendingCaptures(services)
+        .then(() => services.fileSystem.deleteTemporaryFiles())
+        .catch(ignoreError),
     ]);
     dispatch(settingsChanged(settings));
     await dispatch(loadProjects());

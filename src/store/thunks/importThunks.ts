@@ -58,7 +58,8 @@ export function recoverCaptures(): AppThunk {
     for (const file of await services.projectStore.listOrphanCaptures()) {
       try {
         await importCapturedFile(services, file);
-        dispatch(toastShown({ kind: 'recordingRecovered' }));
+        const kind = file.mediaType === 'photo' ? 'photoRecovered' : 'recordingRecovered';
+        dispatch(toastShown({ kind }));
       } catch {
         // The file stays, and the next launch tries again.
       }

@@ -1,3 +1,4 @@
+import { deletePendingCaptures } from '../../services/storage/pendingCaptures';
 import { selectIsJobRunning } from '../selectors';
 import type { AppThunk } from '../thunkTypes';
 import { releaseProject } from './editorThunks';
@@ -27,7 +28,12 @@ export function deleteProject(projectId: string): AppThunk {
 export function deleteAllProjects(): AppThunk {
   return async (dispatch, _getState, { services }) => {
     await dispatch(releaseProject());
-    await dispatch(runDeletion(() => services.projectStore.deleteAllProjects()));
+    await dispatch(
+      runDeletion(async () => {
+        await services.projectStore.deleteAllProjects();
+        await deletePendingCaptures(services);
+      }),
+    );
   };
 }
 
