@@ -10,6 +10,9 @@ test('camera', async ({ app }) => {
   await openCamera('deny=camera');
   await app.capture('camera-denied');
 
+  await openCamera('camera=crash');
+  await app.capture('crash');
+
   await openCamera('camera=none');
   await app.capture('camera-unavailable');
 

@@ -62,8 +62,10 @@ test('project grid and settings', async ({ app, page }) => {
   await app.tap(settings.about.notices);
   await app.capture('settings-notices');
 
-  await app.launch('fail=open');
+  await app.launch();
+  await app.getControl(projects.camera).waitFor();
+  await app.setFaults('disk=lost');
   await app.tap(new RegExp(`^${common.mediaTypes.photo}, `));
   await app.waitForText(app.text.editor.openFailed);
-  await app.capture('editor-open-failed');
+  await app.capture('editor-media-missing');
 });

@@ -1,10 +1,9 @@
-import type { Locator, Page } from '@playwright/test';
+import { test as baseTest, type Locator, type Page } from '@playwright/test';
 import path from 'node:path';
 import type { Sample } from '../../dev/samples/samples';
 import { de } from '../../src/i18n/locales/de';
 import { en } from '../../src/i18n/locales/en';
 import type { Translations } from '../../src/i18n/translationTypes';
-import { test as guardedTest } from '../support/guardedTest';
 import { getButton, setQuery } from '../support/previewApp';
 
 type Role = Parameters<Page['getByRole']>[0];
@@ -81,6 +80,6 @@ function createDriver(page: Page, language: string) {
 export type ScreenshotDriver = ReturnType<typeof createDriver>;
 
 /** Drives the app through the labels of the project's language. */
-export const test = guardedTest.extend<{ app: ScreenshotDriver }>({
+export const test = baseTest.extend<{ app: ScreenshotDriver }>({
   app: ({ page }, runTest, { project }) => runTest(createDriver(page, project.name)),
 });
