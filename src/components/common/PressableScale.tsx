@@ -5,8 +5,8 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { motion, opacities } from '../../config/theme';
+import { opacities } from '../../config/theme';
+import { usePressedStyle } from '../../hooks/usePressedStyle';
 
 interface PressableScaleProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -14,24 +14,17 @@ interface PressableScaleProps extends Omit<PressableProps, 'style'> {
 
 /** The base of every control. Its role is `button` unless another is passed. */
 export function PressableScale({ style, disabled, ...pressableProps }: PressableScaleProps) {
-  const isMotionReduced = useReducedMotion();
+  const pressedStyle = usePressedStyle();
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [
-        style,
-        pressed && styles.pressed,
-        pressed && !isMotionReduced && styles.scaled,
-        disabled && styles.disabled,
-      ]}
+      style={({ pressed }) => [style, pressed && pressedStyle, disabled && styles.disabled]}
       {...pressableProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  pressed: { opacity: opacities.pressed },
-  scaled: { transform: [{ scale: motion.pressedScale }] },
   disabled: { opacity: opacities.disabled },
 });

@@ -1,13 +1,14 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
 import { colors, radii, sizes, spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { usePressedStyle } from '../../hooks/usePressedStyle';
 import { useServices } from '../../hooks/useServices';
 import type { ProjectSummary } from '../../types/project';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { PressableScale } from '../common/PressableScale';
 
 interface ProjectCardProps {
   summary: ProjectSummary;
@@ -23,6 +24,7 @@ export const ProjectCard = memo(function ProjectCard({
   const { t } = useTranslation(['projects', 'common']);
   const { formatDate, formatDuration } = useFormatters();
   const { fileSystem } = useServices();
+  const pressedStyle = usePressedStyle();
   const [failedThumbnailUri, setFailedThumbnailUri] = useState<string>();
   const { mediaType, durationMs, thumbnailUri, isReadable } = summary;
 
@@ -32,14 +34,15 @@ export const ProjectCard = memo(function ProjectCard({
   const description = isReadable ? [mediaTypeName, duration] : [t('card.unreadable')];
 
   return (
-    <PressableScale
-      aria-label={[...description, date].filter(Boolean).join(', ')}
+    <Pressable
+      accessibilityRole="button"
+      accessibilityLabel={[...description, date].filter(Boolean).join(', ')}
       accessibilityHint={t('card.hint')}
       accessibilityActions={[{ name: 'delete', label: t('common:delete') }]}
       onAccessibilityAction={() => onDelete(summary)}
       onPress={() => onOpen(summary)}
       onLongPress={() => onDelete(summary)}
-      style={styles.card}
+      style={({ pressed }) => [styles.card, pressed && pressedStyle]}
     >
       {isReadable ? (
         <View style={styles.picture}>
@@ -70,7 +73,7 @@ export const ProjectCard = memo(function ProjectCard({
       <AppText variant="label" tone="secondary" numberOfLines={1} isCompact style={styles.date}>
         {date}
       </AppText>
-    </PressableScale>
+    </Pressable>
   );
 });
 
