@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
-import { AppState, Modal, type AppStateStatus } from 'react-native';
+import { AppState, BackHandler, Modal, type AppStateStatus } from 'react-native';
 import { App } from '../../App';
 import { createTestServices, type TestServices } from '../fakes/createTestServices';
 
@@ -18,6 +18,10 @@ export function getReachableQueries() {
 /** Launches the whole app, and resolves once the project list has loaded or failed to. */
 export async function renderApp(services: TestServices = createTestServices()) {
   jest.mocked(AppState.addEventListener).mockClear();
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockClear()
+    .mockImplementation(() => ({ remove: jest.fn() }));
   render(<App services={services} />);
   // Found by role, because the label is translated.
   await waitFor(() => expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen());
@@ -45,16 +49,33 @@ export async function adjustSlider(name: Name, actionName: 'increment' | 'decrem
   await act(async () => fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } }));
 }
 
+function listSubscribedListeners(addEventListener, eventType: string) {
+  const { calls, results } = jest.mocked(addEventListener).mock;
+  return calls
+    .filter(([type], index) => type === eventType && !results[index].value.remove.mock.calls.length)
+    .map(([, listener]) => listener);
+}
+
 /** Tells the listeners that are still subscribed, as the system does. */
 export async function changeAppState(status: AppStateStatus) {
-  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
-  const listeners = calls
-    .filter(([type], index) => type === 'change' && !results[index].value.remove.mock.calls.length)
-    .map(([, listener]) => listener);
+  const listeners = listSubscribedListeners(AppState.addEventListener, 'change');
   await act(async () => listeners.forEach(listener => listener(status)));
 }
 
 /** Android's back button while a sheet or a dialog is open: it goes to the frontmost modal. */
 export async function requestModalClose() {
   await act(async () => getFrontmostModal()?.props.onRequestClose());
+}
+
+/** Android's back button with no modal open. Resolves with false if it would close the app. */
+export async function pressAndroidBack() {
+  const handlers = listSubscribedListeners(
+    BackHandler.addEventListener,
+    'hardwareBackPress',
+  ).reverse();
+  let isHandled = false;
+  await act(async () => {
+    isHandled = handlers.some(handleBack => handleBack());
+  });
+  return isHandled;
 }
