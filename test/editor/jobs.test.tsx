@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppError } from '../../src/domain/errors';
-import { restartServices } from '../fakes/createTestServices';
+import { createTestServices, restartServices } from '../fakes/createTestServices';
 import { createGate } from '../fakes/gate';
-import { press, renderApp } from '../support/renderApp';
+import { press, pressAndroidBack, renderApp } from '../support/renderApp';
 import { chooseTool, LEFT_FACE, openVideo, pressInModal } from './editorDriver';
 
 describe('while an analysis runs', () => {
@@ -25,6 +25,12 @@ describe('while an analysis runs', () => {
     await press('Play');
 
     expect(await screen.findByText(/^0:01\.\d$/)).toBeOnTheScreen();
+  });
+
+  test("Android's back button asks before leaving", async () => {
+    await pressAndroidBack();
+
+    expect(await screen.findByText('Stop and leave?')).toBeOnTheScreen();
   });
 
   test('staying in the editor keeps the job running', async () => {
@@ -53,6 +59,25 @@ describe('while an analysis runs', () => {
     expect(await screen.findByText(/It was interrupted/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
+});
+
+test('the time remaining is extrapolated from the progress', async () => {
+  const gate = createGate();
+  let reportProgress;
+  const faceAnalyzer = {
+    analyzeFaces(_source, { onProgress }) {
+      reportProgress = onProgress;
+      return gate.wait();
+    },
+  };
+  await openVideo({}, createTestServices({ faceAnalyzer }));
+  await chooseTool('Auto Faces');
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 5 * 60_000);
+
+  await act(async () => reportProgress(0.25));
+  clock.mockRestore();
+
+  expect(screen.getByText('About 15 minutes left')).toBeOnTheScreen();
 });
 
 test('a clip with no faces points to the Pen', async () => {

@@ -1,9 +1,21 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { DEFAULT_SETTINGS } from '../../src/config/defaultSettings';
+import { editorSizes } from '../../src/config/editorTheme';
+import { spacing } from '../../src/config/theme';
+import { saveSettings } from '../../src/services/storage/settingsStorage';
+import { createTestServices } from '../fakes/createTestServices';
 import { press } from '../support/renderApp';
-import { expectClearAt, expectMaskedAt, STRIPED_PHOTO, STRIPED_VIDEO } from './canvasPixels';
+import {
+  expectClearAt,
+  expectMaskedAt,
+  readCanvasRow,
+  STRIPED_PHOTO,
+  STRIPED_VIDEO,
+} from './canvasPixels';
 import {
   chooseTool,
   dragOnCanvas,
+  getCanvasSize,
   getRowLabels,
   openPhoto,
   openVideo,
@@ -27,6 +39,20 @@ describe('on a photo', () => {
     await startCanvasDrag([0.6, 0.8], [0.9, 0.8]);
 
     await expectMaskedAt([0.6, 0.8]);
+  });
+
+  test('a loupe in the corner shows what is under the finger', async () => {
+    const loupeCenterPx = spacing.md + editorSizes.loupe / 2;
+    const { width, height } = getCanvasSize();
+    await press('Solid', 'radio');
+
+    await startCanvasDrag([0.6, 0.8], [0.8, 0.8]);
+
+    await waitFor(() => {
+      const fingerRow = readCanvasRow([0.8, 0.8]);
+      expect(new Set(fingerRow).size).toBe(1);
+      expect(readCanvasRow([loupeCenterPx / width, loupeCenterPx / height])).toEqual(fingerRow);
+    });
   });
 
   test('a tap makes a dot', async () => {
@@ -68,6 +94,21 @@ describe('on a photo', () => {
 
   test('there is no Target tool', () => {
     expect(screen.queryByRole('tab', { name: 'Target' })).toBeNull();
+  });
+});
+
+test('a stroke starts from the defaults in Settings', async () => {
+  const services = createTestServices();
+  const defaults = { defaultStyle: 'blur', defaultStrength: 35, defaultWidthNorm: 0.15 };
+  await saveSettings(services.keyValueStore, { ...DEFAULT_SETTINGS, ...defaults });
+  await openPhoto(STRIPED_PHOTO, services);
+  await chooseTool('Pen');
+
+  await tapCanvas([0.5, 0.5]);
+
+  expect(await readSavedEffectSet(services)).toMatchObject({
+    effects: [{ style: 'blur', strength: 35 }],
+    strokes: [{ widthNorm: 0.15 }],
   });
 });
 

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { press } from '../support/renderApp';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { RegionLabels } from '../../src/components/editor/canvas/RegionLabels';
+import { adjustSlider, press } from '../support/renderApp';
 import { expectClearAt, expectMaskedAt, STRIPED_VIDEO } from './canvasPixels';
 import {
   chooseTool,
@@ -62,6 +63,38 @@ test('one undo removes every face of an analysis', async () => {
   await press('Undo');
 
   expect(getRowLabels()).toEqual([]);
+});
+
+test('Redo brings back what was undone', async () => {
+  await press('Undo');
+
+  await press('Redo');
+
+  expect(getRowLabels()).toEqual(['Face 1', 'Face 2']);
+});
+
+test('a selected face has its label on the canvas', async () => {
+  await tapCanvas(LEFT_FACE_CENTER);
+
+  const canvas = within(screen.UNSAFE_getByType(RegionLabels));
+  expect(await canvas.findByText('Face 1', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('selecting and deleting each play a light haptic', async () => {
+  services.haptics.impacts.length = 0;
+
+  await press(/^Face 1,/);
+  await press('Delete Face 1');
+
+  expect(services.haptics.impacts).toEqual(['light', 'light']);
+});
+
+test("a screen reader moves a face's end handle", async () => {
+  await press(/^Face 1,/);
+
+  await adjustSlider('End of Face 1', 'decrement');
+
+  expect((await readSavedEffectSet(services)).effects[0].endMs).toBe(1500);
 });
 
 test('holding the compare button shows the original', async () => {

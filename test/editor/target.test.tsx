@@ -1,9 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { colors } from '../../src/config/theme';
+import { createGate } from '../fakes/gate';
 import { press } from '../support/renderApp';
 import { expectMaskedAt, STRIPED_VIDEO } from './canvasPixels';
 import {
   chooseTool,
   dragOnCanvas,
+  getRowLabels,
   openVideo,
   readSavedEffectSet,
   scrubThrough,
@@ -16,6 +20,11 @@ beforeEach(async () => {
 });
 
 const drawBox = () => dragOnCanvas([0.2, 0.2], [0.5, 0.6]);
+
+const isMarkAt = left => element => {
+  const style = StyleSheet.flatten(element.props.style);
+  return style?.backgroundColor === colors.warning && style.left === left;
+};
 
 async function trackUntilLost(lastVisibleMs) {
   services.objectTracker.setPath((timestampMs, box) =>
@@ -43,6 +52,31 @@ test('a corner drag resizes the box that is tracked', async () => {
     w: expect.closeTo(0.5),
     h: expect.closeTo(0.7),
   });
+});
+
+test('a drag inside the box moves it', async () => {
+  await drawBox();
+  await dragOnCanvas([0.35, 0.4], [0.55, 0.5]);
+
+  await press('Track');
+
+  expect(services.objectTracker.requests[0].box).toMatchObject({
+    x: expect.closeTo(0.4),
+    y: expect.closeTo(0.3),
+  });
+});
+
+test('Cancel during tracking adds no row', async () => {
+  const gate = createGate();
+  services.objectTracker.setHook(gate.wait);
+  await drawBox();
+  await press('Track');
+  await screen.findByText('Tracking…');
+
+  await press('Cancel');
+  await act(async () => gate.open());
+
+  expect(getRowLabels()).toEqual([]);
 });
 
 test('tracking starts on the displayed frame', async () => {
@@ -76,6 +110,24 @@ test('"Track from here" continues a lost target in the same row', async () => {
   await press('Track from here');
 
   expect(await screen.findByRole('button', { name: 'Target 1, 0:00 – 0:02' })).toBeOnTheScreen();
+});
+
+test('the scrubber has a mark at the moment at which a target was lost', async () => {
+  await trackUntilLost(800);
+
+  const scrubber = screen.getByRole('adjustable', { name: 'Position' });
+
+  expect(scrubber.findAll(isMarkAt('40%'))).not.toEqual([]);
+});
+
+test('"Next moment to check" returns to the moment at which a target was lost', async () => {
+  await trackUntilLost(800);
+  await chooseTool('Pen');
+  await scrubThrough(0.1);
+
+  await press('Next moment to check');
+
+  expect(await screen.findByText('0:00.8')).toBeOnTheScreen();
 });
 
 test('"Looks fine" removes the moment to check', async () => {

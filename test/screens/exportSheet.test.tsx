@@ -1,6 +1,8 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { DEFAULT_SETTINGS } from '../../src/config/defaultSettings';
 import { addTrackedEffects, EMPTY_EFFECT_SET } from '../../src/domain/effectCreation';
 import { AppError } from '../../src/domain/errors';
+import { saveSettings } from '../../src/services/storage/settingsStorage';
 import type { ReviewMarker } from '../../src/types/effect';
 import type { MediaType, Project } from '../../src/types/project';
 import {
@@ -18,7 +20,7 @@ interface SheetOptions {
   /** One face for each entry, which says whether it is covered. */
   enabledFlags?: boolean[];
   reviewMarkers?: ReviewMarker[];
-  prepare?(services: TestServices): void;
+  prepare?(services: TestServices): void | Promise<void>;
 }
 
 function createFaces(project: Project, enabledFlags: boolean[], reviewMarkers: ReviewMarker[]) {
@@ -41,7 +43,7 @@ async function openSheet(options: SheetOptions = {}) {
     mediaType,
     createEffectSet: project => createFaces(project, enabledFlags, reviewMarkers),
   });
-  prepare?.(services);
+  await prepare?.(services);
   await renderApp(services);
   await press(/^(Photo|Video), /);
   await press('Export');
@@ -79,6 +81,17 @@ describe('the options', () => {
     await completeExport();
 
     expect(videoExporter.requests).toMatchObject([{ mode: 'smart', includeAudio: true }]);
+  });
+
+  test('start from the export default in Settings', async () => {
+    const { videoExporter } = await openSheet({
+      prepare: ({ keyValueStore }) =>
+        saveSettings(keyValueStore, { ...DEFAULT_SETTINGS, exportMode: 'original' }),
+    });
+
+    await completeExport();
+
+    expect(videoExporter.requests).toMatchObject([{ mode: 'original' }]);
   });
 
   test('pass Original quality and Remove sound to the exporter', async () => {

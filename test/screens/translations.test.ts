@@ -42,6 +42,13 @@ describe.each(Object.entries(RESOURCES))('%s', (language, resources) => {
   });
 });
 
+test('no English text promises that every face is found or that a mask is irreversible', () => {
+  const claimPattern =
+    /(all|every) faces? (\w+ )?(found|covered|hidden)|irreversibl|(cannot|can't) be (reversed|recovered)|anonym|guarantee/i;
+
+  expect(Object.values(ENGLISH_TEXTS).filter(text => claimPattern.test(text))).toEqual([]);
+});
+
 test.each([
   [['en-GB'], 1, '1 project'],
   [['de-AT'], 1, '1 Projekt'],

@@ -238,13 +238,17 @@ describe('cancelling', () => {
     expect([getJob(app).state, getLabels(app), getToast(app)]).toEqual(['cancelled', [], null]);
   });
 
-  test('discards a result that arrives anyway', async () => {
+  test.each([
+    ['faces', FACES_REQUEST],
+    ['target', TARGET_REQUEST],
+  ])('discards a result that arrives anyway from a %s job', async (_type, request) => {
     const gate = createGate();
     const keyframes = [{ ...FACE_BOX, tMs: 0, confidence: 1 }];
     const result = { startMs: 0, endMs: 100, keyframes, reviewMarkers: [] };
     const faceAnalyzer = { analyzeFaces: () => gate.wait().then(() => [result]) };
-    const app = await launchEditor(createTestServices({ faceAnalyzer }));
-    const jobRun = app.dispatch(startJob(FACES_REQUEST));
+    const objectTracker = { trackObject: () => gate.wait().then(() => result) };
+    const app = await launchEditor(createTestServices({ faceAnalyzer, objectTracker }));
+    const jobRun = app.dispatch(startJob(request));
     await gate.reached;
     void app.dispatch(cancelJob());
     gate.open();
