@@ -6,13 +6,12 @@ import { createId } from '../../src/domain/createId';
 import { addTrackedEffects, EMPTY_EFFECT_SET } from '../../src/domain/effectCreation';
 import { TARGET_MARGIN_RATIO } from '../../src/domain/effectRules';
 import { throwIfAborted } from '../../src/domain/errors';
-import { limitSize } from '../../src/domain/geometry';
 import { exportModeSchema } from '../../src/domain/projectFileSchema';
 import { createFaceAnalyzer } from '../../src/services/analysis/faceAnalyzer';
 import { createObjectTracker } from '../../src/services/analysis/objectTracker';
 import { createPhotoExporter } from '../../src/services/export/photoExporter';
 import { createVideoExporter } from '../../src/services/export/videoExporter';
-import { extractSingleFrame } from '../../src/services/extractSingleFrame';
+import { DISCARDED_FRAME_LONG_SIDE, readStillFrame } from '../../src/services/stillFrames';
 import type { TrackingResult } from '../../src/types/effect';
 import type { JobContext } from '../../src/types/job';
 import type { SourceMedia } from '../../src/types/project';
@@ -26,8 +25,6 @@ import { writeOutputFile } from './outputFile';
 
 const STRING_OPTION = { type: 'string' } as const;
 const FLAG_OPTION = { type: 'boolean' } as const;
-/** Only the timestamp of the first frame is used. */
-const FIRST_FRAME_LONG_SIDE = 64;
 
 function createServices() {
   return { mediaEngine: createFfmpegMediaEngine(), yieldToEventLoop: () => setImmediate() };
@@ -91,11 +88,12 @@ export async function trackTarget(args: string[], job: JobContext): Promise<void
     if (source.mediaType !== 'video') {
       throw new Error(`track-target needs a video, and ${mediaPath} is a photo`);
     }
-    const frameOptions = {
-      sourcePath: source.sourceUri,
-      ...limitSize(source, FIRST_FRAME_LONG_SIDE),
-    };
-    const { timestampMs } = await extractSingleFrame(services.mediaEngine, frameOptions, 0);
+    const { timestampMs } = await readStillFrame(
+      services.mediaEngine,
+      source,
+      DISCARDED_FRAME_LONG_SIDE,
+      0,
+    );
     const result = await createObjectTracker(services).trackObject(
       { source, timestampMs, box, marginRatio: TARGET_MARGIN_RATIO, direction: 'forward' },
       job,

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { rm, stat, statfs, writeFile } from 'node:fs/promises';
 import { AppError } from '../../src/domain/errors';
-import type { ExportFileSystem } from '../../src/services/export/exportGuards';
+import type { ExportFileSystem } from '../../src/services/export/exportServices';
 
 /** The file operations of an export. Free space is measured on the volume of `outputDirectory`. */
 export function createNodeFileSystem(outputDirectory: string): ExportFileSystem {

@@ -3,8 +3,8 @@ import { readFileSync } from 'node:fs';
 import { createFfmpegMediaEngine } from '../../dev/headless/ffmpegMediaEngine';
 import { getBoxAt } from '../../src/domain/keyframes';
 import { createObjectTracker } from '../../src/services/analysis/objectTracker';
-import { extractSingleFrame } from '../../src/services/extractSingleFrame';
 import { probeMedia } from '../../src/services/probeMedia';
+import { readStillFrame } from '../../src/services/stillFrames';
 import type { EffectSet } from '../../src/types/effect';
 import { getColorAt } from '../../test/contract/contractHelpers';
 import { decodeFrames, runFfmpeg } from './support/ffmpegTools';
@@ -99,28 +99,21 @@ test.describe('a clip with one sync frame', () => {
   const mediaEngine = createFfmpegMediaEngine();
 
   /** Only frame 210, at 7 s, has a white corner. */
-  function createLongGopVideo(): string {
+  function createLongGopVideo() {
     const source =
       "testsrc2=s=320x180:d=8:r=30,drawbox=w=32:h=32:c=black:t=fill,drawbox=w=32:h=32:c=white:t=fill:enable='eq(n,210)'";
     runFfmpeg`-f lavfi -i ${source} -g 1000 -sc_threshold 0 -preset veryfast ${getTestPath('source.mp4')}`;
-    return getTestPath('source.mp4');
+    return probeMedia(mediaEngine, { path: getTestPath('source.mp4'), mediaType: 'video' });
   }
 
   test('shows frame 210 after a seek to 7 s', async () => {
-    const frame = await extractSingleFrame(
-      mediaEngine,
-      { sourcePath: createLongGopVideo(), width: 320, height: 180 },
-      7000,
-    );
+    const frame = await readStillFrame(mediaEngine, await createLongGopVideo(), 320, 7000);
     expect(frame.timestampMs).toBe(7000);
     expect(getColorAt(frame, 0.05, 0.08)[0]).toBeGreaterThan(200);
   });
 
   test('is tracked from the frame at 7 s', async () => {
-    const source = await probeMedia(mediaEngine, {
-      path: createLongGopVideo(),
-      mediaType: 'video',
-    });
+    const source = await createLongGopVideo();
     const box = { x: 0.4, y: 0.4, w: 0.2, h: 0.2 };
 
     const { startMs } = await createObjectTracker({

@@ -1,4 +1,4 @@
-import type { Appearance, Effect, EffectSet } from '../types/effect';
+import type { Appearance, Effect, EffectSet, TimeSpan } from '../types/effect';
 
 // Each edit returns a new set that shares every effect, stroke and track that it leaves unchanged.
 
@@ -34,11 +34,7 @@ export function setEnabled(effectSet: EffectSet, effectId: string, enabled: bool
 }
 
 /** Rounds outward, so that the frames at both times stay masked. */
-export function setSpan(
-  effectSet: EffectSet,
-  effectId: string,
-  span: Pick<Effect, 'startMs' | 'endMs'>,
-): EffectSet {
+export function setSpan(effectSet: EffectSet, effectId: string, span: TimeSpan): EffectSet {
   return updateEffect(effectSet, effectId, {
     startMs: Math.floor(span.startMs),
     endMs: Math.ceil(span.endMs),

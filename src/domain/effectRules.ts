@@ -1,5 +1,5 @@
 import { MAX_STRENGTH } from '../config/limits';
-import type { Appearance, Effect, Keyframe } from '../types/effect';
+import type { Appearance, Effect, Keyframe, TimeSpan } from '../types/effect';
 import type { Size } from '../types/geometry';
 import { getShortSide } from './geometry';
 
@@ -20,6 +20,11 @@ export function getCellSize(sourceSize: Size, strength: number): number {
   return Math.max(4, Math.round((getShortSide(sourceSize) * strength) / 1000));
 }
 
+/** Half of the pen's width, in the units of `frameSize`. */
+export function getStrokeRadius(widthNorm: number, frameSize: Size): number {
+  return (widthNorm * getShortSide(frameSize)) / 2;
+}
+
 /** Gaussian sigma, in source pixels. */
 export function getBlurSigma(sourceSize: Size, strength: number): number {
   return (getShortSide(sourceSize) * strength) / 2000;
@@ -29,7 +34,7 @@ export function getBlurSigma(sourceSize: Size, strength: number): number {
  * Spans are whole milliseconds and frame timestamps are fractional, so a frame within 1 ms of a
  * span belongs to it. No rounding can then uncover the first or the last frame.
  */
-export function isActiveAt(span: Pick<Effect, 'startMs' | 'endMs'>, timestampMs: number): boolean {
+export function isActiveAt(span: TimeSpan, timestampMs: number): boolean {
   return timestampMs > span.startMs - 1 && timestampMs < span.endMs + 1;
 }
 

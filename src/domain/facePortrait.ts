@@ -1,4 +1,4 @@
-import type { Effect, Keyframe } from '../types/effect';
+import type { Keyframe, TimeSpan } from '../types/effect';
 import type { NormalizedBox, Size } from '../types/geometry';
 import {
   clamp,
@@ -10,13 +10,11 @@ import {
 } from './geometry';
 import { getBoxAt, sampleKeyframe, sliceKeyframes } from './keyframes';
 
-type Span = Pick<Effect, 'startMs' | 'endMs'>;
-
 /**
  * Prefers a face that was detected with confidence and is wholly in the frame, then a large one
  * away from the ends of its span, where it is entering, leaving or turned away.
  */
-function scorePortrait(keyframe: Keyframe, { startMs, endMs }: Span): number {
+function scorePortrait(keyframe: Keyframe, { startMs, endMs }: TimeSpan): number {
   const area = getBoxArea(keyframe);
   const visibleShare = getIntersectionArea(keyframe, FULL_FRAME) / area;
   const distanceFromEndsMs = Math.min(keyframe.tMs - startMs, endMs - keyframe.tMs);
@@ -24,7 +22,7 @@ function scorePortrait(keyframe: Keyframe, { startMs, endMs }: Span): number {
 }
 
 /** The time at which a face is easiest to recognize. */
-export function choosePortraitTimestamp(span: Span, keyframes: Keyframe[]): number {
+export function choosePortraitTimestamp(span: TimeSpan, keyframes: Keyframe[]): number {
   const candidates = [
     sampleKeyframe(keyframes, Math.round((span.startMs + span.endMs) / 2)),
     ...sliceKeyframes(keyframes, span.startMs, span.endMs),

@@ -110,3 +110,25 @@ export function getBoxCorners({ x, y, w, h }: NormalizedBox): NormalizedPoint[] 
 export function clampToFrame({ x, y }: NormalizedPoint): NormalizedPoint {
   return { x: clamp(x, 0, 1), y: clamp(y, 0, 1) };
 }
+
+/** The part of `box` within the frame. It has no area if `box` lies outside. */
+export function clipBoxToFrame(box: NormalizedBox): NormalizedBox {
+  const { x, y } = clampToFrame(box);
+  return { x, y, w: clamp(box.x + box.w, 0, 1) - x, h: clamp(box.y + box.h, 0, 1) - y };
+}
+
+/** The smallest box that contains every point. */
+export function getPointBounds(points: NormalizedPoint[]): NormalizedBox {
+  let minX = Infinity;
+  let minY = Infinity;
+  let maxX = -Infinity;
+  let maxY = -Infinity;
+  for (let index = 0; index < points.length; index += 1) {
+    const { x, y } = points[index];
+    minX = Math.min(minX, x);
+    minY = Math.min(minY, y);
+    maxX = Math.max(maxX, x);
+    maxY = Math.max(maxY, y);
+  }
+  return { x: minX, y: minY, w: maxX - minX, h: maxY - minY };
+}

@@ -1,6 +1,7 @@
 import type { MaskShape } from '../types/effect';
 import type { NormalizedBox, ViewPoint, ViewRect } from '../types/geometry';
-import { clamp, getBoxCorners, getShortSide } from './geometry';
+import { getStrokeRadius } from './effectRules';
+import { clamp, getBoxCorners, getPointBounds } from './geometry';
 import type { Region } from './maskIndex';
 import { getViewDistance, toViewPoint, toViewRect } from './viewport';
 
@@ -12,17 +13,13 @@ export function getShapeBounds(shape: MaskShape, frameRect: ViewRect): ViewRect 
   if (shape.type === 'box') {
     return toViewRect(shape.box, frameRect);
   }
-  const xs = shape.points.map(({ x }) => x);
-  const ys = shape.points.map(({ y }) => y);
-  const x = Math.min(...xs);
-  const y = Math.min(...ys);
-  const rect = toViewRect({ x, y, w: Math.max(...xs) - x, h: Math.max(...ys) - y }, frameRect);
-  const diameter = shape.widthNorm * getShortSide(frameRect);
+  const rect = toViewRect(getPointBounds(shape.points), frameRect);
+  const radius = getStrokeRadius(shape.widthNorm, frameRect);
   return {
-    viewX: rect.viewX - diameter / 2,
-    viewY: rect.viewY - diameter / 2,
-    width: rect.width + diameter,
-    height: rect.height + diameter,
+    viewX: rect.viewX - radius,
+    viewY: rect.viewY - radius,
+    width: rect.width + 2 * radius,
+    height: rect.height + 2 * radius,
   };
 }
 
@@ -54,7 +51,7 @@ function getDistanceToShape(point: ViewPoint, shape: MaskShape, frameRect: ViewR
   const distances = vertices.map((vertex, index) =>
     getDistanceToSegment(point, vertices[Math.max(index - 1, 0)], vertex),
   );
-  return Math.max(0, Math.min(...distances) - (shape.widthNorm * getShortSide(frameRect)) / 2);
+  return Math.max(0, Math.min(...distances) - getStrokeRadius(shape.widthNorm, frameRect));
 }
 
 /** The nearest region. Of several under the finger the smallest wins, so each stays reachable. */

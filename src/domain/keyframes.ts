@@ -3,7 +3,7 @@ import type { NormalizedBox } from '../types/geometry';
 import { interpolateBox } from './geometry';
 
 /** Index of the first keyframe after `timestampMs`, or the length if there is none. */
-export function findNextKeyframeIndex(keyframes: Keyframe[], timestampMs: number): number {
+function findNextKeyframeIndex(keyframes: Keyframe[], timestampMs: number): number {
   let lowIndex = 0;
   let highIndex = keyframes.length;
   while (lowIndex < highIndex) {

@@ -8,7 +8,7 @@ export interface ReviewMoment extends ReviewMarker {
 /** Where a track can have passed from one person to another. */
 const IDENTITY_REASONS: ReviewReason[] = ['gapBridged', 'ambiguousCrossing'];
 
-/** A mask can miss at any marker. A face left visible matters only where it can be a stranger. */
+/** A mask can miss at any marker. A face left visible matters only where it can be someone else. */
 function needsReview({ kind, enabled }: Effect, { reason }: ReviewMarker): boolean {
   return enabled || (kind === 'face' && IDENTITY_REASONS.includes(reason));
 }

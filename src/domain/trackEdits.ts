@@ -7,7 +7,7 @@ import { createLabel, getNextLabelNumber } from './effectLabels';
 import { getLargestBoxSide, getSafeAppearance } from './effectRules';
 import { blendCorrection } from './keyframeBlending';
 import { sliceKeyframes } from './keyframes';
-import { markGap, settleMarkers } from './markerSettlement';
+import { createGapMarkers, mergeMarkers } from './markerMerge';
 
 export function findTrack(effectSet: EffectSet, effectId: string): Track | undefined {
   return effectSet.tracks.find(track => track.effectId === effectId);
@@ -51,7 +51,10 @@ function spliceKeyframes(effectSet: EffectSet, effectId: string, inserted: Keyfr
       ...inserted,
       ...sliceKeyframes(keyframes, Math.max(pathStartMs, lastMs + 1), pathEndMs),
     ],
-    reviewMarkers: [...reviewMarkers, ...markGap(effect, { startMs: firstMs, endMs: lastMs })],
+    reviewMarkers: [
+      ...reviewMarkers,
+      ...createGapMarkers(effect, { startMs: firstMs, endMs: lastMs }),
+    ],
   });
 }
 
@@ -84,14 +87,14 @@ export function continueTrack(
   const { kind, style, strength } = effect;
   const { keyframes, reviewMarkers } = getTrack(effectSet, effectId);
   const inserted = sliceKeyframes(result.keyframes, result.startMs, result.endMs);
-  const settled = updateTrack(effectSet, effectId, {
-    reviewMarkers: settleMarkers(reviewMarkers, effect, result),
+  const withMergedMarkers = updateTrack(effectSet, effectId, {
+    reviewMarkers: mergeMarkers(reviewMarkers, effect, result),
   });
   const merged = keyframes
     .filter(({ isManual, tMs }) => isManual && tMs >= result.startMs && tMs <= result.endMs)
     .reduce(
       (current, correction) => correctTrack(current, effectId, correction.tMs, correction),
-      spliceKeyframes(settled, effectId, inserted),
+      spliceKeyframes(withMergedMarkers, effectId, inserted),
     );
 
   const hasGrown =

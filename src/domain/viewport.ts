@@ -75,8 +75,8 @@ export function pinchViewport(
 ): Viewport {
   const frameRect = getFrameRect(canvasSize, sourceSize, viewport);
   const anchor = toNormalizedPoint(getMidpoint(previousTouches), frameRect);
-  const spread = getViewDistance(...touches) / Math.max(getViewDistance(...previousTouches), 1);
-  const zoom = clamp(viewport.zoom * spread, 1, MAX_ZOOM);
+  const pinchScale = getViewDistance(...touches) / Math.max(getViewDistance(...previousTouches), 1);
+  const zoom = clamp(viewport.zoom * pinchScale, 1, MAX_ZOOM);
   const scale = zoom / viewport.zoom;
   const midpoint = getMidpoint(touches);
   return {

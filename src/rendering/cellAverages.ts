@@ -2,7 +2,12 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { clamp } from '../domain/geometry';
 import type { PixelRect, Size } from '../types/geometry';
 import { getFullRect, intersectRects, roundRectOutward, scaleRect, toSkRect } from './pixelRects';
-import { createReplacingPaint, drawReduced, drawToImage, type PlacedImage } from './rasterImages';
+import {
+  createReplacingPaint,
+  drawReduced,
+  drawToImage,
+  type PositionedImage,
+} from './rasterImages';
 import type { SkiaScope } from './skiaScope';
 
 /** The origin is the frame's top left, so cells stay still under a moving mask. */
@@ -39,7 +44,7 @@ function splitAtPartialCell(start: number, count: number, frameLength: number) {
 /** A partial cell is stretched to a whole one, so that it averages its own pixels only. */
 function sampleCells(
   scope: SkiaScope,
-  original: PlacedImage,
+  original: PositionedImage,
   { frameSize, cell }: CellGrid,
   range: PixelRect,
   sampleCount: number,
@@ -75,11 +80,11 @@ function sampleCells(
  */
 export function averageCells(
   scope: SkiaScope,
-  original: PlacedImage,
+  original: PositionedImage,
   grid: CellGrid,
   area: PixelRect,
   maxSampleCount: number,
-): PlacedImage {
+): PositionedImage {
   const { FilterMode, MipmapMode } = scope.skia;
   const range = getCellRange(grid, area);
   const nearestPowerOfTwo = 2 ** Math.round(Math.log2(grid.cell.width));

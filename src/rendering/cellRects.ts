@@ -1,12 +1,12 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
+import { BYTES_PER_PIXEL } from '../domain/pixels';
 import type { PixelRect } from '../types/geometry';
 import { intersectRects, isEmptyRect, toSkRect } from './pixelRects';
 import {
-  BYTES_PER_PIXEL,
   createReplacingPaint,
   createSurface,
   readCanvasPixels,
-  type PlacedImage,
+  type PositionedImage,
 } from './rasterImages';
 import type { SkiaScope } from './skiaScope';
 
@@ -21,7 +21,7 @@ function getCellEdges(start: number, length: number, cellCount: number): number[
 export function drawCellRects(
   scope: SkiaScope,
   canvas: SkCanvas,
-  cells: PlacedImage,
+  cells: PositionedImage,
   area: PixelRect,
 ): void {
   const gridSize = { width: cells.image.width(), height: cells.image.height() };

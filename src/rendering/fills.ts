@@ -7,12 +7,12 @@ import {
   createImageShader,
   createReplacingPaint,
   drawToImage,
-  type PlacedImage,
+  type PositionedImage,
 } from './rasterImages';
 import type { SkiaScope } from './skiaScope';
 
 /** Original pixels, and the size of the whole frame that they are part of. */
-export interface FillSource extends PlacedImage {
+export interface FillSource extends PositionedImage {
   frameSize: Size;
 }
 
@@ -20,7 +20,7 @@ export interface Fill {
   /** A replacing paint, in frame coordinates. */
   paint: SkPaint;
   /** The same picture, for a mosaic that is cheaper to draw as flat rectangles than to shade. */
-  largeCells?: PlacedImage;
+  largeCells?: PositionedImage;
 }
 
 const SOLID_COLOR = 'black';

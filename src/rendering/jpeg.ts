@@ -23,3 +23,7 @@ export function encodeFrameAsJpeg(skia: SkiaApi, frame: PixelFrame, quality: num
     return encodeImageAsJpeg(skia, image, quality);
   });
 }
+
+export function toJpegDataUri(base64: string): string {
+  return `data:image/jpeg;base64,${base64}`;
+}

@@ -1,17 +1,18 @@
+import { BYTES_PER_PIXEL } from '../domain/pixels';
 import type { Mask } from '../types/effect';
 import type { PixelRect, Size } from '../types/geometry';
 import type { PixelFrame } from '../types/media';
 import { getMaskLayers, type MaskLayer } from './maskLayers';
 import { drawTile, planTile, type MaskTile } from './maskTiles';
 import { hasOverlap, mergeRects, splitRect } from './pixelRects';
-import { BYTES_PER_PIXEL, readCanvasPixels } from './rasterImages';
+import { readCanvasPixels } from './rasterImages';
 import type { SkiaApi } from './skiaApi';
 import { runInScope } from './skiaScope';
 
 /** Bounds the duration and the memory of one step. */
 const MAX_TILE_SIDE = 1024;
 
-function planTiles(layers: MaskLayer[], frameSize: Size): MaskTile[] {
+function planMaskTiles(layers: MaskLayer[], frameSize: Size): MaskTile[] {
   return mergeRects(layers.map(layer => layer.bounds))
     .flatMap(rect => splitRect(rect, MAX_TILE_SIDE))
     .map(rect => planTile(layers, frameSize, rect));
@@ -48,7 +49,7 @@ export function getMaskSteps(
   masks: Mask[],
 ): (() => void)[] {
   const layers = getMaskLayers(masks, frame, sourceSize);
-  const tiles = planTiles(layers, frame);
+  const tiles = planMaskTiles(layers, frame);
   const renderedTiles = new Map<PixelRect, Uint8Array>();
 
   return tiles.map((tile, tileIndex) => () => {

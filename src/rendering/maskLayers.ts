@@ -1,6 +1,11 @@
-import { FEATHER_WIDTH_PX, getBlurSigma, getCellSize } from '../domain/effectRules';
+import {
+  FEATHER_WIDTH_PX,
+  getBlurSigma,
+  getCellSize,
+  getStrokeRadius,
+} from '../domain/effectRules';
 import { AppError } from '../domain/errors';
-import { getShortSide } from '../domain/geometry';
+import { getPointBounds } from '../domain/geometry';
 import type { Mask, MaskShape } from '../types/effect';
 import type { NormalizedPoint, PixelRect, Size } from '../types/geometry';
 import {
@@ -9,6 +14,7 @@ import {
   intersectRects,
   isEmptyRect,
   roundRectOutward,
+  toPixelRect,
 } from './pixelRects';
 
 export type LayerFill =
@@ -65,35 +71,12 @@ function getFill({ style, strength }: Mask, frameSize: Size, sourceSize: Size): 
   };
 }
 
-function getPointBounds(points: NormalizedPoint[], { width, height }: Size): PixelRect {
-  let minX = Infinity;
-  let minY = Infinity;
-  let maxX = -Infinity;
-  let maxY = -Infinity;
-  for (let index = 0; index < points.length; index += 1) {
-    const { x, y } = points[index];
-    minX = Math.min(minX, x);
-    minY = Math.min(minY, y);
-    maxX = Math.max(maxX, x);
-    maxY = Math.max(maxY, y);
-  }
-  return {
-    left: minX * width,
-    top: minY * height,
-    width: (maxX - minX) * width,
-    height: (maxY - minY) * height,
-  };
-}
-
 function getShape(shape: MaskShape, frameSize: Size): LayerShape {
   if (shape.type === 'box') {
-    const { x, y, w, h } = shape.box;
-    const { width, height } = frameSize;
-    const rect = { left: x * width, top: y * height, width: w * width, height: h * height };
-    return { type: 'box', rect: roundRectOutward(rect) };
+    return { type: 'box', rect: roundRectOutward(toPixelRect(shape.box, frameSize)) };
   }
-  const radius = (shape.widthNorm * getShortSide(frameSize)) / 2 + STROKE_OUTSET_PX;
-  const rect = inflateRect(getPointBounds(shape.points, frameSize), radius);
+  const radius = getStrokeRadius(shape.widthNorm, frameSize) + STROKE_OUTSET_PX;
+  const rect = inflateRect(toPixelRect(getPointBounds(shape.points), frameSize), radius);
   return { type: 'stroke', points: shape.points, radius, rect };
 }
 

@@ -1,11 +1,15 @@
 import type { SkRect } from '@shopify/react-native-skia';
-import type { PixelRect, Size } from '../types/geometry';
+import type { NormalizedBox, PixelRect, Size } from '../types/geometry';
 
 /** Keeps 0.3 * 100 from rounding up to 31. */
 const ROUNDING_TOLERANCE = 1e-6;
 
 export function getFullRect({ width, height }: Size): PixelRect {
   return { left: 0, top: 0, width, height };
+}
+
+export function toPixelRect({ x, y, w, h }: NormalizedBox, { width, height }: Size): PixelRect {
+  return { left: x * width, top: y * height, width: w * width, height: h * height };
 }
 
 export function toSkRect({ left, top, width, height }: PixelRect): SkRect {

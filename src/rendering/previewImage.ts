@@ -5,7 +5,7 @@ import type { PixelFrame } from '../types/media';
 import { getMaskLayers, type MaskLayer } from './maskLayers';
 import { drawTile, planTile, type MaskTile } from './maskTiles';
 import { getFullRect } from './pixelRects';
-import { copyToImage, type PlacedImage } from './rasterImages';
+import { copyToImage, type PositionedImage } from './rasterImages';
 import type { SkiaApi } from './skiaApi';
 import { requireResult, runInScope } from './skiaScope';
 
@@ -47,7 +47,7 @@ export function renderMaskPatch(
   sourceSize: Size,
   masks: Mask[],
   addedMask: Mask,
-): PlacedImage | undefined {
+): PositionedImage | undefined {
   const [addedLayer] = getMaskLayers([addedMask], frame, sourceSize);
   if (!addedLayer) {
     return undefined;

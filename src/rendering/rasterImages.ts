@@ -1,14 +1,13 @@
 import type { ImageInfo, SkCanvas, SkImage, SkPaint, SkShader } from '@shopify/react-native-skia';
+import { BYTES_PER_PIXEL, cropFrame } from '../domain/pixels';
 import type { PixelRect, Size } from '../types/geometry';
 import type { PixelFrame } from '../types/media';
 import { toSkRect } from './pixelRects';
 import type { SkiaApi } from './skiaApi';
 import { requireResult, type SkiaScope } from './skiaScope';
 
-export const BYTES_PER_PIXEL = 4;
-
 /** An image, and the rectangle of the frame that it stands for. The two can differ in scale. */
-export interface PlacedImage {
+export interface PositionedImage {
   image: SkImage;
   rect: PixelRect;
 }
@@ -21,17 +20,8 @@ function getRgbaInfo(skia: SkiaApi, size: Size, alphaType: ImageInfo['alphaType'
 
 /** Native `Data.fromBytes` ignores a view's offset, so a crop needs a buffer of its own. */
 function cropPixels(frame: PixelFrame, rect: PixelRect): Uint8Array {
-  const framePixels = new Uint8Array(frame.pixels);
-  if (rect.width === frame.width && rect.height === frame.height) {
-    return framePixels;
-  }
-  const rowByteCount = rect.width * BYTES_PER_PIXEL;
-  const pixels = new Uint8Array(rowByteCount * rect.height);
-  for (let row = 0; row < rect.height; row += 1) {
-    const offset = ((rect.top + row) * frame.width + rect.left) * BYTES_PER_PIXEL;
-    pixels.set(framePixels.subarray(offset, offset + rowByteCount), row * rowByteCount);
-  }
-  return pixels;
+  const isWholeFrame = rect.width === frame.width && rect.height === frame.height;
+  return new Uint8Array(isWholeFrame ? frame.pixels : cropFrame(frame, rect).pixels);
 }
 
 /** Copies `rect`, which lies within `frame`, to a raster image that the caller disposes. */
@@ -79,7 +69,7 @@ export function createReplacingPaint(scope: SkiaScope): SkPaint {
 /** Shades `rect` with `image`, and repeats the edge pixels beyond it. */
 export function createImageShader(
   scope: SkiaScope,
-  { image, rect }: PlacedImage,
+  { image, rect }: PositionedImage,
   sampling: Sampling,
 ): SkShader {
   const { Skia, FilterMode, MipmapMode, TileMode } = scope.skia;
@@ -100,7 +90,7 @@ export function createImageShader(
 export function drawReduced(
   scope: SkiaScope,
   canvas: SkCanvas,
-  original: PlacedImage,
+  original: PositionedImage,
   sourceRect: PixelRect,
   targetRect: PixelRect,
 ): void {

@@ -5,14 +5,12 @@ import {
   VIDEO_DURATION_TOLERANCE_MS,
 } from '../config/limits';
 import { AppError } from '../domain/errors';
-import { getLongSide, limitSize } from '../domain/geometry';
+import { getLongSide } from '../domain/geometry';
 import type { Rotation, SourceMedia } from '../types/project';
-import { extractSingleFrame } from './extractSingleFrame';
 import type { MediaEngine, MediaFile } from './interfaces';
+import { DISCARDED_FRAME_LONG_SIDE, readStillFrame } from './stillFrames';
 
 const ROTATIONS: Rotation[] = [0, 90, 180, 270];
-/** The trial decode only has to succeed. Its pixels are discarded. */
-const TRIAL_DECODE_LONG_SIDE = 64;
 
 function checkPositive(values: Record<string, number>): void {
   for (const [name, value] of Object.entries(values)) {
@@ -29,7 +27,6 @@ async function probePhoto(mediaEngine: MediaEngine, path: string): Promise<Sourc
     const message = `The photo's ${width}x${height} exceeds ${MAX_SOURCE_PHOTO_PIXEL_COUNT} pixels`;
     throw new AppError('mediaTooLarge', message);
   }
-  await mediaEngine.decodePhoto(path, TRIAL_DECODE_LONG_SIDE);
   return {
     mediaType: 'photo',
     sourceUri: path,
@@ -54,9 +51,6 @@ async function probeVideo(mediaEngine: MediaEngine, path: string): Promise<Sourc
     const message = `The video's ${width}x${height} exceeds ${MAX_SOURCE_VIDEO_LONG_SIDE} px a side`;
     throw new AppError('mediaTooLarge', message);
   }
-  // The last frame, because a file that was cut short can still have a whole header.
-  const trialSize = limitSize(metadata, TRIAL_DECODE_LONG_SIDE);
-  await extractSingleFrame(mediaEngine, { sourcePath: path, ...trialSize }, durationMs);
   return {
     mediaType: 'video',
     sourceUri: path,
@@ -73,8 +67,11 @@ async function probeVideo(mediaEngine: MediaEngine, path: string): Promise<Sourc
  * Describes a file that is within the limits and that this device can decode. Otherwise rejects
  * with an AppError.
  */
-export function probeMedia(mediaEngine: MediaEngine, file: MediaFile): Promise<SourceMedia> {
-  return file.mediaType === 'photo'
+export async function probeMedia(mediaEngine: MediaEngine, file: MediaFile): Promise<SourceMedia> {
+  const source = await (file.mediaType === 'photo'
     ? probePhoto(mediaEngine, file.path)
-    : probeVideo(mediaEngine, file.path);
+    : probeVideo(mediaEngine, file.path));
+  // Decodes the last frame, because a truncated file can still have a complete header.
+  await readStillFrame(mediaEngine, source, DISCARDED_FRAME_LONG_SIDE, source.durationMs ?? 0);
+  return source;
 }

@@ -1,6 +1,6 @@
 import { FULL_FRAME } from '../domain/geometry';
 import type { PixelFrame } from '../types/media';
-import { getChangedShare, getCorrelation, sampleColorGrid } from './faces/colorGrid';
+import { getChangedShare, getCorrelation, sampleColorGrid } from './colorGrid';
 
 /** Coarse enough that people who move within a shot change few cells. */
 const GRID_SIDE = 16;

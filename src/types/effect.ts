@@ -9,16 +9,19 @@ export interface Appearance {
   strength: number;
 }
 
-export interface Effect extends Appearance {
+/** Integers, both inclusive. Both are 0 on a photo. */
+export interface TimeSpan {
+  startMs: number;
+  endMs: number;
+}
+
+export interface Effect extends Appearance, TimeSpan {
   id: string;
   projectId: string;
   kind: EffectKind;
   /** Stored in English, such as "Face 2". The interface translates it. */
   label: string;
   enabled: boolean;
-  /** Integers, both inclusive. Both are 0 on a photo. */
-  startMs: number;
-  endMs: number;
   /** How the app departed from the user's defaults; null once the user changes the appearance. */
   automaticAdjustment: 'strengthRaised' | 'solidApplied' | null;
   createdAt: string;
@@ -37,18 +40,16 @@ export interface Keyframe extends NormalizedBox {
   /** Integer. */
   tMs: number;
   confidence: number;
-  /** Set on a keyframe that the user placed. A later correction nearby does not move it. */
+  /** Set on a keyframe that the user positioned. A later correction nearby does not move it. */
   isManual?: true;
 }
 
 export type ReviewReason =
   'targetLost' | 'faceBegan' | 'faceEnded' | 'gapBridged' | 'ambiguousCrossing' | 'lowConfidence';
 
-/** A span at which tracking was unsure. Integers, both inclusive. */
-export interface ReviewMarker {
+/** A span at which tracking was unsure. */
+export interface ReviewMarker extends TimeSpan {
   reason: ReviewReason;
-  startMs: number;
-  endMs: number;
 }
 
 export interface Track {
@@ -74,8 +75,7 @@ export interface HistoryEntry {
 }
 
 /** What tracking found for one face or target, before it becomes an effect. */
-export interface TrackingResult
-  extends Pick<Effect, 'startMs' | 'endMs'>, Pick<Track, 'keyframes' | 'reviewMarkers'> {}
+export interface TrackingResult extends TimeSpan, Pick<Track, 'keyframes' | 'reviewMarkers'> {}
 
 export type TrackingDirection = 'forward' | 'backward';
 

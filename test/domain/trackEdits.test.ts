@@ -103,7 +103,7 @@ describe('continuing a track', () => {
     expect(xs).toEqual([0.1, 0.7, 0.1]);
   });
 
-  test('forward settles the lost marker', () => {
+  test('forward removes the lost marker', () => {
     const { tracks } = continueWith(createResult({ startMs: 5033, endMs: 8000 }));
 
     expect(tracks[0].reviewMarkers).toEqual([]);

@@ -5,7 +5,7 @@ import type { EditorTool } from '../../store/editorViewStore';
 import { selectCanEdit, selectEffectSet } from '../../store/selectors';
 import { effectSelected } from '../../store/slices/editorSlice';
 import { commitEdit } from '../../store/thunks/editorThunks';
-import type { Effect, EffectSet } from '../../types/effect';
+import type { Effect, EffectSet, TimeSpan } from '../../types/effect';
 import { useAppStore } from '../useAppStore';
 import { useServices } from '../useServices';
 import { useEditorSession } from './useEditorSession';
@@ -36,7 +36,7 @@ export function useEditorActions(): EditorActions {
 
   return useMemo(() => {
     const getEffectSet = () => selectEffectSet(store.getState());
-    const getDisplayedMs = () => player.store.getState().frame?.timestampMs ?? 0;
+    const { getDisplayedMs } = player;
     const discardPreview = () => viewStore.setState({ draftEffectSet: null });
 
     function clearSelection() {
@@ -45,7 +45,7 @@ export function useEditorActions(): EditorActions {
     }
 
     /** A span starts on a whole millisecond, which is up to 1 ms before its first frame. */
-    function seekToSpanStart(span: Pick<Effect, 'startMs'>) {
+    function seekToSpanStart(span: TimeSpan) {
       void player.seekTo(span.startMs + 1);
     }
 

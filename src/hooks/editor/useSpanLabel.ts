@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import type { Effect } from '../../types/effect';
+import type { TimeSpan } from '../../types/effect';
 import { useFormatters } from '../useFormatters';
 
 /** Returns a function that formats a span, such as "0:04 – 0:20". */
-export function useSpanLabel(): (span: Pick<Effect, 'startMs' | 'endMs'>) => string {
+export function useSpanLabel(): (span: TimeSpan) => string {
   const { t } = useTranslation('editor');
   const { formatDuration } = useFormatters();
   return ({ startMs, endMs }) =>

@@ -1,9 +1,8 @@
 import { throwIfAborted } from '../../domain/errors';
-import { limitSize } from '../../domain/geometry';
+import { cropFrame } from '../../domain/pixels';
 import { createFaceLinker } from '../../tracking/faces/faceLinker';
 import { createPhotoResults } from '../../tracking/faces/photoFaces';
 import {
-  cropFrame,
   isPlausibleInTile,
   mapFromTile,
   mergeDetections,
@@ -15,6 +14,7 @@ import type { DetectedFace, PixelFrame } from '../../types/media';
 import type { SourceMedia } from '../../types/project';
 import type { FaceDetector, MediaEngine, PlatformServices } from '../interfaces';
 import type { FaceAnalyzer } from '../interfaces/processing';
+import { getDecodeOptions } from '../stillFrames';
 
 const VIDEO_LONG_SIDE = 1280;
 /** A 12-megapixel photo keeps its resolution. */
@@ -79,9 +79,8 @@ export function createFaceAnalyzer(services: FaceAnalyzerServices): FaceAnalyzer
       throwIfAborted(signal);
     });
     const session = await mediaEngine.openVideoSession({
-      sourcePath: source.sourceUri,
+      ...getDecodeOptions(source, VIDEO_LONG_SIDE),
       startMs: 0,
-      ...limitSize(source, VIDEO_LONG_SIDE),
     });
     try {
       throwIfAborted(signal);

@@ -1,5 +1,6 @@
 import { throwIfAborted } from '../../domain/errors';
 import { clamp } from '../../domain/geometry';
+import { getFrameByteCount } from '../../domain/pixels';
 import type { JobContext } from '../../types/job';
 import type { FrameExtractorOptions, PixelFrame } from '../../types/media';
 import type { MediaEngine } from '../interfaces';
@@ -57,7 +58,7 @@ export function traverseForward(traversal: FrameTraversal): Promise<void> {
 /** Decoders only run forward, so this buffers one chunk at a time and visits it in reverse. */
 export async function traverseBackward(traversal: BackwardTraversal): Promise<void> {
   const { video, frameRate, visitFrame, yieldStep } = traversal;
-  const frameByteCount = video.width * video.height * 4;
+  const frameByteCount = getFrameByteCount(video);
   const capacity = clamp(
     Math.floor(MAX_CHUNK_BYTE_COUNT / frameByteCount),
     1,

@@ -1,12 +1,12 @@
 import { throwIfAborted } from '../../domain/errors';
-import { clamp, limitSize } from '../../domain/geometry';
+import { clamp } from '../../domain/geometry';
 import { createTargetFollower } from '../../tracking/target/targetPath';
 import { createTargetResult } from '../../tracking/target/targetResult';
 import type { TrackingResult } from '../../types/effect';
 import type { JobContext } from '../../types/job';
 import type { PixelFrame } from '../../types/media';
-import { extractSingleFrame } from '../extractSingleFrame';
 import type { ObjectTracker, PlatformServices, TrackObjectRequest } from '../interfaces';
+import { getDecodeOptions, readStillFrame } from '../stillFrames';
 import { traverseBackward, traverseForward } from './frameTraversal';
 
 /** The smallest box that can be drawn is still about 19x11 px, and the cost does not depend on it. */
@@ -20,15 +20,15 @@ export function createObjectTracker({
     { source, timestampMs, box, marginRatio, direction }: TrackObjectRequest,
     { signal, onProgress }: JobContext,
   ): Promise<TrackingResult> {
-    const { sourceUri, durationMs, fps } = source;
+    const { durationMs, fps } = source;
     if (durationMs === null || fps === null) {
       throw new Error(`source.mediaType must be video, not ${source.mediaType}`);
     }
     if (!(box.w > 0 && box.h > 0 && Number.isFinite(box.x + box.y + box.w + box.h))) {
       throw new Error(`box must be finite and have a positive size: ${JSON.stringify(box)}`);
     }
-    const video = { sourcePath: sourceUri, ...limitSize(source, TRACKING_LONG_SIDE) };
-    const firstFrame = await extractSingleFrame(mediaEngine, video, timestampMs);
+    const video = getDecodeOptions(source, TRACKING_LONG_SIDE);
+    const firstFrame = await readStillFrame(mediaEngine, source, TRACKING_LONG_SIDE, timestampMs);
     throwIfAborted(signal);
     const follower = createTargetFollower(firstFrame, box);
     const originMs = firstFrame.timestampMs;

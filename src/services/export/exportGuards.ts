@@ -1,19 +1,8 @@
 import { AppError, throwIfAborted } from '../../domain/errors';
 import { FREE_SPACE_FACTOR } from '../../domain/exportParameters';
 import type { JobContext } from '../../types/job';
-import type { ExportRequest, FileSystem, PlatformServices } from '../interfaces';
-
-export type ExportFileSystem = Pick<
-  FileSystem,
-  'exists' | 'deletePath' | 'getByteCount' | 'getFreeByteCount' | 'writeBase64'
->;
-
-export interface ExportServices extends Pick<
-  PlatformServices,
-  'skia' | 'mediaEngine' | 'yieldToEventLoop'
-> {
-  fileSystem: ExportFileSystem;
-}
+import type { ExportRequest } from '../interfaces';
+import type { ExportFileSystem } from './exportServices';
 
 export async function checkFreeSpace(
   fileSystem: ExportFileSystem,
@@ -45,7 +34,7 @@ export async function runFailingClosed(
     await writeOutput();
     throwIfAborted(job.signal);
   } catch (error) {
-    // The first error is the cause to report. A file that resists is swept at the next launch.
+    // The first error is the cause to report. If the deletion fails, the next launch repeats it.
     await fileSystem.deletePath(outputPath).catch(() => undefined);
     throw error;
   }

@@ -4,7 +4,7 @@ import type { Mask } from '../../types/effect';
 import type { Size } from '../../types/geometry';
 import type { JobContext } from '../../types/job';
 import type { PixelFrame } from '../../types/media';
-import type { ExportServices } from './exportGuards';
+import type { ExportServices } from './exportServices';
 
 /** Half of the 30 ms for which a job may hold the thread, which leaves room for the next step. */
 const YIELD_INTERVAL_MS = 15;

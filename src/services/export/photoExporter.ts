@@ -10,12 +10,8 @@ import { encodeFrameAsJpeg } from '../../rendering/jpeg';
 import type { JobContext } from '../../types/job';
 import type { SourceMedia } from '../../types/project';
 import type { ExportEstimate, ExportRequest, PhotoExporter } from '../interfaces';
-import {
-  checkFreeSpace,
-  runFailingClosed,
-  type ExportFileSystem,
-  type ExportServices,
-} from './exportGuards';
+import { checkFreeSpace, runFailingClosed } from './exportGuards';
+import type { ExportFileSystem, ExportServices } from './exportServices';
 import { maskFrameInSteps } from './maskingSteps';
 
 const DECODED_PROGRESS = 0.3;

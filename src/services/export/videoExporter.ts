@@ -10,7 +10,8 @@ import { createMaskIndex, type MaskIndex } from '../../domain/maskIndex';
 import type { Mask } from '../../types/effect';
 import type { JobContext } from '../../types/job';
 import type { ExportRequest, VideoExporter, VideoSession } from '../interfaces';
-import { checkFreeSpace, runFailingClosed, type ExportServices } from './exportGuards';
+import { checkFreeSpace, runFailingClosed } from './exportGuards';
+import type { ExportServices } from './exportServices';
 import { maskFrameInSteps } from './maskingSteps';
 import { verifyVideoOutput, type WrittenSpan } from './videoVerification';
 

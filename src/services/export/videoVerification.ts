@@ -1,9 +1,9 @@
 import { AppError } from '../../domain/errors';
-import { limitSize } from '../../domain/geometry';
 import type { Size } from '../../types/geometry';
 import type { VideoMetadata } from '../../types/media';
-import { extractSingleFrame } from '../extractSingleFrame';
+import type { SourceMedia } from '../../types/project';
 import type { ExportRequest, MediaEngine } from '../interfaces';
+import { DISCARDED_FRAME_LONG_SIDE, readStillFrame } from '../stillFrames';
 
 /** The timing of the frames that were written. */
 export interface WrittenSpan {
@@ -15,8 +15,6 @@ export interface WrittenSpan {
 
 /** Containers round their durations, and encoders guess the duration of the last frame. */
 const DURATION_TOLERANCE_MS = 100;
-/** Only the timestamp of the extracted frame is used. */
-const LAST_FRAME_LONG_SIDE = 64;
 
 function checkOutput(isValid: boolean, message: string): void {
   if (!isValid) {
@@ -27,7 +25,7 @@ function checkOutput(isValid: boolean, message: string): void {
 /** A decoder can report the end early on a damaged file, without an error. */
 async function checkSourceWasRead(
   mediaEngine: MediaEngine,
-  sourcePath: string,
+  source: SourceMedia,
   metadata: VideoMetadata,
   lastMs: number,
 ): Promise<void> {
@@ -35,8 +33,12 @@ async function checkSourceWasRead(
     return;
   }
   // A screen recording can hold its last frame for seconds, so ask which frame is the last.
-  const options = { sourcePath, ...limitSize(metadata, LAST_FRAME_LONG_SIDE) };
-  const { timestampMs } = await extractSingleFrame(mediaEngine, options, metadata.durationMs);
+  const { timestampMs } = await readStillFrame(
+    mediaEngine,
+    source,
+    DISCARDED_FRAME_LONG_SIDE,
+    metadata.durationMs,
+  );
   checkOutput(
     timestampMs <= lastMs + DURATION_TOLERANCE_MS,
     `Decoding ended at ${lastMs} ms, and the source has a frame at ${timestampMs} ms`,
@@ -51,7 +53,7 @@ export async function verifyVideoOutput(
   size: Size,
   { firstMs, lastMs, lastIntervalMs }: WrittenSpan,
 ): Promise<void> {
-  await checkSourceWasRead(mediaEngine, source.sourceUri, metadata, lastMs);
+  await checkSourceWasRead(mediaEngine, source, metadata, lastMs);
   const output = await mediaEngine.probeVideo(outputPath).catch((error: Error) => {
     throw new AppError('outputInvalid', `The output cannot be opened: ${error.message}`);
   });

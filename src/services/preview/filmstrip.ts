@@ -1,3 +1,4 @@
+import { toJpegDataUri } from '../../rendering/jpeg';
 import { encodeThumbnail } from '../../rendering/thumbnail';
 import type { JobContext } from '../../types/job';
 import type { SourceMedia } from '../../types/project';
@@ -8,10 +9,6 @@ export const FILMSTRIP_FRAME_COUNT = 7;
 const FILMSTRIP_LONG_SIDE = 192;
 /** A shorter clip can have fewer sync frames than the strip has pictures. */
 const MIN_KEYFRAME_SEEK_DURATION_MS = 60_000;
-
-export function toJpegDataUri(base64: string): string {
-  return `data:image/jpeg;base64,${base64}`;
-}
 
 /** Delivers evenly spaced pictures of a video from left to right, as data URIs. */
 export async function loadFilmstrip(

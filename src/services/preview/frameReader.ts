@@ -1,22 +1,7 @@
-import { limitSize } from '../../domain/geometry';
 import type { PixelFrame, SeekMode } from '../../types/media';
 import type { SourceMedia } from '../../types/project';
 import type { FrameExtractor, MediaEngine } from '../interfaces';
-
-/** Opens still-frame access to either kind of media. A photo is a clip of one frame. */
-async function openFrameReader(
-  mediaEngine: MediaEngine,
-  source: SourceMedia,
-  maxLongSide: number,
-): Promise<FrameExtractor> {
-  if (source.mediaType === 'video') {
-    const size = limitSize(source, maxLongSide);
-    return mediaEngine.openFrameExtractor({ sourcePath: source.sourceUri, ...size });
-  }
-  const frame = await mediaEngine.decodePhoto(source.sourceUri, maxLongSide);
-  // A new object for each read, as from a video, so that reading again also draws again.
-  return { extractFrame: async () => ({ ...frame }), closeExtractor: async () => undefined };
-}
+import { openSourceExtractor } from '../stillFrames';
 
 export interface LazyFrameReader {
   readFrame(timestampMs: number, seekMode?: SeekMode): Promise<PixelFrame>;
@@ -41,7 +26,7 @@ export function createLazyFrameReader(
   }
 
   async function readFrame(timestampMs: number, seekMode: SeekMode = 'exact') {
-    opening ??= openFrameReader(mediaEngine, source, maxLongSide);
+    opening ??= openSourceExtractor(mediaEngine, source, maxLongSide);
     try {
       return await (await opening).extractFrame(timestampMs, seekMode);
     } catch (error) {

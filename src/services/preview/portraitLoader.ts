@@ -1,10 +1,10 @@
 import { choosePortraitTimestamp, getPortraitCrop } from '../../domain/facePortrait';
+import { toJpegDataUri } from '../../rendering/jpeg';
 import { encodeThumbnail } from '../../rendering/thumbnail';
-import type { Effect, Keyframe } from '../../types/effect';
+import type { Keyframe, TimeSpan } from '../../types/effect';
 import type { JobContext } from '../../types/job';
 import type { SourceMedia } from '../../types/project';
 import type { PlatformServices } from '../interfaces';
-import { toJpegDataUri } from './filmstrip';
 import { createLazyFrameReader } from './frameReader';
 
 const FRAME_LONG_SIDES = { video: 1920, photo: 3072 };
@@ -13,7 +13,7 @@ const PORTRAIT_SIDE = 256;
 export interface PortraitLoader {
   /** A data URI of the unmasked face, or `undefined` if `signal` aborted before its turn. */
   loadPortrait(
-    effect: Pick<Effect, 'startMs' | 'endMs'>,
+    effect: TimeSpan,
     keyframes: Keyframe[],
     signal: JobContext['signal'],
   ): Promise<string | undefined>;
@@ -32,7 +32,7 @@ export function createPortraitLoader(
   let queue: Promise<unknown> = Promise.resolve();
   let queuedCount = 0;
 
-  async function renderPortrait(effect: Pick<Effect, 'startMs' | 'endMs'>, keyframes: Keyframe[]) {
+  async function renderPortrait(effect: TimeSpan, keyframes: Keyframe[]) {
     const frame = await reader.readFrame(choosePortraitTimestamp(effect, keyframes));
     const crop = getPortraitCrop(keyframes, frame.timestampMs, source);
     const uri = toJpegDataUri(encodeThumbnail(skia, frame, { crop, maxLongSide: PORTRAIT_SIDE }));

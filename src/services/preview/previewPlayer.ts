@@ -1,10 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getErrorCode } from '../../domain/errors';
-import { clamp, limitSize } from '../../domain/geometry';
+import { clamp } from '../../domain/geometry';
 import type { ErrorCode } from '../../types/errors';
 import type { PixelFrame } from '../../types/media';
 import type { SourceMedia } from '../../types/project';
 import type { MediaEngine } from '../interfaces';
+import { getDecodeOptions } from '../stillFrames';
 import { createLazyFrameReader } from './frameReader';
 import type { PlaybackClock } from './playbackClock';
 import { findNextTimestamp, playFrames } from './playFrames';
@@ -26,6 +27,8 @@ export interface PlayerState {
 
 export interface PreviewPlayer {
   store: StoreApi<PlayerState>;
+  /** The timestamp of the displayed frame, or 0 before the first one. */
+  getDisplayedMs(): number;
   /** Pauses, and resolves once the latest requested frame is displayed. Never rejects. */
   seekTo(positionMs: number): Promise<void>;
   stepFrame(step: 1 | -1): Promise<void>;
@@ -37,7 +40,7 @@ export interface PreviewPlayer {
 
 export function createPreviewPlayer(mediaEngine: MediaEngine, source: SourceMedia): PreviewPlayer {
   const durationMs = source.durationMs ?? 0;
-  const sessionOptions = { sourcePath: source.sourceUri, ...limitSize(source, PLAYBACK_LONG_SIDE) };
+  const sessionOptions = getDecodeOptions(source, PLAYBACK_LONG_SIDE);
   const stillReader = createLazyFrameReader(
     mediaEngine,
     source,
@@ -151,5 +154,5 @@ export function createPreviewPlayer(mediaEngine: MediaEngine, source: SourceMedi
     void Promise.resolve(pendingSeek).then(stillReader.closeReader);
   }
 
-  return { store, seekTo, stepFrame, play, pause, releasePlayer };
+  return { store, getDisplayedMs, seekTo, stepFrame, play, pause, releasePlayer };
 }

@@ -2,51 +2,51 @@ import { FACE_MARGIN_RATIO } from '../../domain/effectRules';
 import { addMargin } from '../../domain/geometry';
 import type { NormalizedBox } from '../../types/geometry';
 import type { PixelFrame } from '../../types/media';
-import { getRelativeDifference, sampleColorGrid } from './colorGrid';
+import { getRelativeDifference, sampleColorGrid } from '../colorGrid';
 
 /** Coarse enough to survive a change of expression. */
 const GRID_SIDE = 6;
-/** Different people in one shot rarely differ by less. A calm face differs by about 0.05. */
-const MIN_STRANGER_DIFFERENCE = 0.19;
-/** A face that flickers all the time has to exceed its own recent difference by this factor. */
+/** Different people in one shot rarely differ by less. A still face differs by about 0.05. */
+const MIN_IDENTITY_DIFFERENCE = 0.19;
+/** A face whose appearance varies constantly must exceed its own recent difference by this factor. */
 const MIN_SUDDEN_CHANGE_RATIO = 2.5;
 const RECENT_DIFFERENCE_WEIGHT = 0.3;
-/** With several looks remembered, the end of a blur or of a passing hand is no change. */
+/** With several appearances stored, the end of a blur or of an occlusion is no change. */
 const RECENT_APPEARANCE_COUNT = 6;
 
 /** The colours of a head, hair included. It tells people apart, and cannot identify anyone. */
-export type Appearance = Float32Array;
+export type AppearanceDescriptor = Float32Array;
 
 export interface AppearanceModel {
   /** Of the latest detections, newest first. */
-  appearances: Appearance[];
+  appearances: AppearanceDescriptor[];
   /** Moving average of each detection's difference from the model. */
   recentDifference: number;
 }
 
-export function sampleAppearance(frame: PixelFrame, face: NormalizedBox): Appearance {
+export function sampleAppearance(frame: PixelFrame, face: NormalizedBox): AppearanceDescriptor {
   return sampleColorGrid(frame, addMargin(face, FACE_MARGIN_RATIO), GRID_SIDE);
 }
 
-export function createAppearanceModel(appearance: Appearance): AppearanceModel {
+export function createAppearanceModel(appearance: AppearanceDescriptor): AppearanceModel {
   return { appearances: [appearance], recentDifference: 0 };
 }
 
-function getDifference({ appearances }: AppearanceModel, appearance: Appearance): number {
-  return Math.min(...appearances.map(known => getRelativeDifference(known, appearance)));
+function getDifference({ appearances }: AppearanceModel, appearance: AppearanceDescriptor): number {
+  return Math.min(...appearances.map(stored => getRelativeDifference(stored, appearance)));
 }
 
-export function isSuddenChange(model: AppearanceModel, appearance: Appearance): boolean {
+export function isSuddenChange(model: AppearanceModel, appearance: AppearanceDescriptor): boolean {
   return (
     getDifference(model, appearance) >
-    Math.max(MIN_STRANGER_DIFFERENCE, MIN_SUDDEN_CHANGE_RATIO * model.recentDifference)
+    Math.max(MIN_IDENTITY_DIFFERENCE, MIN_SUDDEN_CHANGE_RATIO * model.recentDifference)
   );
 }
 
-/** After a change of person the earlier looks are dropped, so that a change back is noticed too. */
+/** After a change of person the earlier appearances are dropped, so that a change back is noticed too. */
 export function updateAppearanceModel(
   model: AppearanceModel,
-  appearance: Appearance,
+  appearance: AppearanceDescriptor,
   isNewPerson: boolean,
 ): void {
   const difference = getDifference(model, appearance);

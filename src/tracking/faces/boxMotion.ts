@@ -2,7 +2,7 @@ import { getBoxCenter } from '../../domain/geometry';
 import type { NormalizedBox, NormalizedPoint } from '../../types/geometry';
 
 /** A face that moves this share of its size between samples blurs, and can be imaged twice. */
-export const MIN_FAST_DISTANCE = 0.4;
+export const MIN_FAST_MOTION_DISTANCE = 0.4;
 
 export function centerBoxAt({ w, h }: NormalizedBox, center: NormalizedPoint): NormalizedBox {
   return { x: center.x - w / 2, y: center.y - h / 2, w, h };

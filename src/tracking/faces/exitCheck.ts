@@ -1,14 +1,14 @@
-import { clamp, scaleBox } from '../../domain/geometry';
+import { clipBoxToFrame, scaleBox } from '../../domain/geometry';
 import type { NormalizedBox } from '../../types/geometry';
 import type { PixelFrame } from '../../types/media';
-import { getSharedColorShare, sampleColorGrid } from './colorGrid';
+import { getCommonColorShare, sampleColorGrid } from '../colorGrid';
 
 const GRID_SIDE = 4;
 /** This share of a detection's sides is face. The rest is often background. */
 const FACE_CORE_SCALE = 0.7;
 /** A detector clips its box to the frame, so a box this close to an edge may reach past it. */
 const MAX_CLIPPED_DISTANCE_RATIO = 0.05;
-/** Even a sliver of a face shows this share of its colours. */
+/** Even a narrow strip of a face shows this share of its colours. */
 const MIN_FACE_COLOR_SHARE = 0.4;
 
 /** Whether `box` is within `distanceRatio` of its own size from an edge of the frame, or past it. */
@@ -17,11 +17,7 @@ export function isNearFrameEdge({ x, y, w, h }: NormalizedBox, distanceRatio: nu
 }
 
 function sampleVisibleColors(frame: PixelFrame, box: NormalizedBox): Float32Array {
-  const x = clamp(box.x, 0, 1);
-  const y = clamp(box.y, 0, 1);
-  const w = clamp(box.x + box.w, 0, 1) - x;
-  const h = clamp(box.y + box.h, 0, 1) - y;
-  return sampleColorGrid(frame, { x, y, w, h }, GRID_SIDE);
+  return sampleColorGrid(frame, clipBoxToFrame(box), GRID_SIDE);
 }
 
 export function sampleFaceColors(frame: PixelFrame, face: NormalizedBox): Float32Array {
@@ -32,8 +28,8 @@ export function sampleFaceColors(frame: PixelFrame, face: NormalizedBox): Float3
 export type ExitCheck = (frame: PixelFrame, box: NormalizedBox) => boolean;
 
 /**
- * When a face slides out of the frame, the tracker can keep hold of the background beside it and
- * stay confident for ever. The check tells that case by the absence of `faceColors`. It applies
+ * When a face slides out of the frame, the tracker can lock onto the background beside it and
+ * stay confident. The check detects that case by the absence of `faceColors`. It applies
  * only after the face has reached an edge, because elsewhere the face may just have turned away.
  */
 export function createExitCheck(faceColors: Float32Array, firstBox: NormalizedBox): ExitCheck {
@@ -43,7 +39,7 @@ export function createExitCheck(faceColors: Float32Array, firstBox: NormalizedBo
     hasReachedEdge ||= isNearFrameEdge(box, MAX_CLIPPED_DISTANCE_RATIO);
     return (
       hasReachedEdge &&
-      getSharedColorShare(faceColors, sampleVisibleColors(frame, box)) < MIN_FACE_COLOR_SHARE
+      getCommonColorShare(faceColors, sampleVisibleColors(frame, box)) < MIN_FACE_COLOR_SHARE
     );
   };
 }

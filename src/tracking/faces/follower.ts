@@ -11,7 +11,7 @@ import type { Checkpoint, Observation, Sample } from './types';
 
 /** A face with no match for this long has left the frame or is hidden. */
 const MATCH_TIMEOUT_MS = 500;
-/** The tracker alone may carry a face this long, plus the next constant for each detection. */
+/** A face is tracked without a detection for this long, plus the next constant per detection. */
 const BASE_TRACKING_DURATION_MS = 1500;
 /** So a real face stays covered while it is turned away, and a false detection does not stay. */
 const TRACKING_DURATION_PER_DETECTION_MS = 500;
@@ -20,7 +20,7 @@ const MAX_EXTRAPOLATION_MS = 200;
 /** Weight of the newest displacement. The rest damps the detector's jitter. */
 const VELOCITY_WEIGHT = 0.7;
 /** A tracker box that overlaps another person's detection this much has jumped to that person. */
-const MIN_CAPTURED_IOU = 0.5;
+const MIN_IDENTITY_SWITCH_IOU = 0.5;
 /** Ranks tracked keyframes below detected ones, where a face's thumbnail is best taken. */
 const TRACKED_CONFIDENCE_SCALE = 0.5;
 /** A mask grows by this share of the face for each second since the last detection. */
@@ -99,7 +99,7 @@ export function advanceFollower(follower: Follower, observation: Observation): v
   }
 }
 
-/** It takes a missed sample: a time-lapse or a screen recording can hold one frame for seconds. */
+/** Requires an unmatched sample: a time-lapse or a screen recording can hold one frame for seconds. */
 export function hasTimedOut({ latest, lastMatch }: Follower, timestampMs: number): boolean {
   // Rounded, so that samples exactly the timeout apart are not lost to floating-point error.
   const unmatchedMs = Math.round(Math.abs(timestampMs - lastMatch.timestampMs));
@@ -127,11 +127,11 @@ async function findTrackerMatch(
   await checkpoint();
   const { tracker, hasExited } = follower.tracking;
   const { box, confidence, hasLeftFrame } = tracker.trackFrame(sample.frame);
-  const isCaptured = sample.detections.some(
-    detection => detection.isAssigned && getIou(detection, box) >= MIN_CAPTURED_IOU,
+  const hasSwitchedIdentity = sample.detections.some(
+    detection => detection.isAssigned && getIou(detection, box) >= MIN_IDENTITY_SWITCH_IOU,
   );
   const isLost = confidence < MIN_CONFIDENCE || hasLeftFrame || hasExited(sample.frame, box);
-  return isLost || isCaptured
+  return isLost || hasSwitchedIdentity
     ? undefined
     : { box, confidence: confidence * TRACKED_CONFIDENCE_SCALE };
 }

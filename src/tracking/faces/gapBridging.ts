@@ -16,12 +16,12 @@ function coverInterpolatedBoxes(observations: Observation[]): void {
       continue;
     }
     const from = previousMatch ?? observation;
-    for (const between of unmatched) {
+    for (const prediction of unmatched) {
       const fraction = previousMatch
-        ? (between.timestampMs - from.timestampMs) / (observation.timestampMs - from.timestampMs)
+        ? (prediction.timestampMs - from.timestampMs) / (observation.timestampMs - from.timestampMs)
         : 0;
-      between.extent = uniteBoxes(
-        between.extent,
+      prediction.extent = uniteBoxes(
+        prediction.extent,
         interpolateBox(from.box, observation.box, fraction),
       );
     }

@@ -18,14 +18,14 @@ import {
 } from './follower';
 import { sampleFaceColors } from './exitCheck';
 import { bridgeGap } from './gapBridging';
-import { absorbGhost } from './ghosts';
+import { mergeDuplicateDetection } from './duplicateDetections';
 import { divideIntoIdentities } from './identities';
 import { MIN_MATCH_IOU } from './matching';
 import { condenseMarkers, getEndMarkers, getGapMarkers } from './reviewMarkers';
 import { addSplit, flushObservations, type Trajectory } from './trajectory';
 import type { Checkpoint, Detection, Observation, Sample } from './types';
 
-/** After this long on the tracker alone, it may rest on a spot where a stranger now stands. */
+/** After this long without a detection, another person may be at the tracker's position. */
 const MAX_IDENTITY_GAP_MS = 4000;
 
 export interface ShotContext {
@@ -107,7 +107,7 @@ export async function addDetection(
   const { follower, appearanceModel } = trajectory;
   const sample = getCurrentSample(shot);
   const { timestampMs } = sample.frame;
-  const observation = absorbGhost(
+  const observation = mergeDuplicateDetection(
     trajectory,
     createDetectedObservation(detection, timestampMs),
     sample,
@@ -138,7 +138,7 @@ export async function addDetection(
   addObservation(trajectory, observation);
 }
 
-/** A dissolve is recognized only at its end, after the tracker has already learned its way through. */
+/** A dissolve is detected only at its end, when the tracker has already adapted to the new shot. */
 export function applyDissolve(trajectory: Trajectory, startMs: number, endMs: number): void {
   if (trajectory.firstDetectionMs <= startMs) {
     addSplit(trajectory, { startMs, endMs, minDetectionMs: endMs, isCrossing: false });

@@ -2,7 +2,7 @@ import { getIou, scaleBox } from '../../domain/geometry';
 import type { NormalizedBox } from '../../types/geometry';
 import type { PixelFrame } from '../../types/media';
 import { isSuddenChange } from './appearance';
-import { getRelativeDistance, MIN_FAST_DISTANCE } from './boxMotion';
+import { getRelativeDistance, MIN_FAST_MOTION_DISTANCE } from './boxMotion';
 import { isStrong, predictBox, trackFace } from './follower';
 import type { Trajectory } from './trajectory';
 import type { Checkpoint, Detection, Observation, Sample } from './types';
@@ -29,11 +29,11 @@ function assignDetections(
   detections: Detection[],
   createScorer: (trajectory: Trajectory) => ScoreMatch,
 ): void {
-  const freeDetections = detections.filter(detection => !detection.isAssigned);
+  const unassignedDetections = detections.filter(detection => !detection.isAssigned);
   const candidates = [];
   for (const trajectory of trajectories.filter(candidate => !matches.has(candidate))) {
     const scoreMatch = createScorer(trajectory);
-    for (const detection of freeDetections) {
+    for (const detection of unassignedDetections) {
       const score = scoreMatch(detection);
       if (score >= MIN_MATCH_IOU) {
         candidates.push({ trajectory, detection, priority: score + (isStrong(detection) ? 1 : 0) });
@@ -53,7 +53,7 @@ function createOverlapScorer(box: NormalizedBox): ScoreMatch {
   return detection => getIou(box, detection);
 }
 
-/** For a face that moved further than its own size. So loose a match must also look the same. */
+/** For a face that moved further than its own size. It also requires a similar appearance. */
 function createEnlargedScorer(trajectory: Trajectory, timestampMs: number): ScoreMatch {
   const { follower, appearanceModel } = trajectory;
   const predictedBox = scaleBox(predictBox(follower, timestampMs), ENLARGED_SCALE);
@@ -68,9 +68,10 @@ function createEnlargedScorer(trajectory: Trajectory, timestampMs: number): Scor
 }
 
 /** A face that the tracker sees where it was cannot be the one that was detected further away. */
-function hasStayed({ follower }: Trajectory, { source, box }: Observation): boolean {
+function isStationary({ follower }: Trajectory, { source, box }: Observation): boolean {
   return (
-    source === 'tracked' && getRelativeDistance(follower.lastMatch.box, box) < MIN_FAST_DISTANCE
+    source === 'tracked' &&
+    getRelativeDistance(follower.lastMatch.box, box) < MIN_FAST_MOTION_DISTANCE
   );
 }
 
@@ -81,12 +82,12 @@ function findAmbiguousPairs(
   createScorer: (trajectory: Trajectory) => ScoreMatch,
 ): [Trajectory, Trajectory][] {
   const pairs: [Trajectory, Trajectory][] = [];
-  for (const rival of trajectories) {
-    const scoreMatch = createScorer(rival);
-    for (const owner of trajectories) {
-      const detection = matches.get(owner);
-      if (detection && owner !== rival && scoreMatch(detection) >= MIN_MATCH_IOU) {
-        pairs.push([owner, rival]);
+  for (const otherTrajectory of trajectories) {
+    const scoreMatch = createScorer(otherTrajectory);
+    for (const trajectory of trajectories) {
+      const detection = matches.get(trajectory);
+      if (detection && trajectory !== otherTrajectory && scoreMatch(detection) >= MIN_MATCH_IOU) {
+        pairs.push([trajectory, otherTrajectory]);
       }
     }
   }
@@ -123,7 +124,8 @@ export async function matchSample(
   assignDetections(detections, trajectories, sample.detections, scoreCurrentBox);
 
   const lostTrajectories = trajectories.filter(
-    trajectory => !detections.has(trajectory) && !hasStayed(trajectory, estimates.get(trajectory)!),
+    trajectory =>
+      !detections.has(trajectory) && !isStationary(trajectory, estimates.get(trajectory)!),
   );
   const scoreEnlargedBox = (trajectory: Trajectory) =>
     createEnlargedScorer(trajectory, timestampMs);

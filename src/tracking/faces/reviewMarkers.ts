@@ -5,13 +5,13 @@ import { isNearFrameEdge } from './exitCheck';
 
 /** A face this close to an edge, as a share of its size, is entering or leaving the frame. */
 const EDGE_DISTANCE_RATIO = 0.25;
-/** A shorter time without a strong detection is routine, and marking it would bury the rest. */
+/** A shorter time without a strong detection is common, and gets no marker. */
 const MIN_MARKED_DURATION_MS = 500;
 /** Passing an edge takes up to a second undetected, and the mask lasts for the match timeout more. */
 const MAX_EDGE_PASSAGE_MS = 1500;
 /** A mask drifts away gradually, so a marker leaves out this time next to a strong detection. */
 const TRUSTED_DURATION_MS = 1000;
-/** A marker points at the least certain part of a stretch: the one furthest from a detection. */
+/** A marker points at the least certain part of a span: the one furthest from a detection. */
 const MAX_MARKER_DURATION_MS = 1000;
 /** A face whose strong detections span less than this is one event, and gets one marker. */
 const MAX_BRIEF_DURATION_MS = 300;
@@ -44,7 +44,7 @@ export function getGapMarkers(startMs: number, endMs: number): ReviewMarker[] {
 
 /**
  * For the time between one end of a trajectory and the nearest strong detection. A face that begins
- * or ends for no visible cause is always marked. Otherwise only a long stretch is.
+ * or ends for no visible cause is always marked. Otherwise only a long span is.
  */
 export function getEndMarkers(
   reason: 'faceBegan' | 'faceEnded',
@@ -53,8 +53,8 @@ export function getEndMarkers(
 ): ReviewMarker[] {
   const offsetMs = timestampMs - strongDetectionMs;
   const isExplained = isAtShotBoundary || isNearFrameEdge(matchedBox, EDGE_DISTANCE_RATIO);
-  const maxRoutineMs = isAtShotBoundary ? MIN_MARKED_DURATION_MS : MAX_EDGE_PASSAGE_MS;
-  if (isExplained && Math.abs(offsetMs) <= maxRoutineMs) {
+  const maxUnmarkedMs = isAtShotBoundary ? MIN_MARKED_DURATION_MS : MAX_EDGE_PASSAGE_MS;
+  if (isExplained && Math.abs(offsetMs) <= maxUnmarkedMs) {
     return [];
   }
   const durationMs = clamp(Math.abs(offsetMs) - TRUSTED_DURATION_MS, 0, MAX_MARKER_DURATION_MS);

@@ -1,9 +1,9 @@
+import { getFrameByteCount } from '../../domain/pixels';
 import type { Size } from '../../types/geometry';
 import type { PixelFrame } from '../../types/media';
 import type { Detection, Sample } from './types';
 
-const BYTES_PER_PIXEL = 4;
-export const MAX_HISTORY_BYTE_COUNT = 30_000_000;
+const MAX_HISTORY_BYTE_COUNT = 30_000_000;
 /** 4 s at 15 samples a second. It also bounds the work of following one face backward. */
 export const MAX_HISTORY_SAMPLE_COUNT = 60;
 /** Keeps a small face wide enough to track, and two seconds within the byte limit. */
@@ -48,7 +48,7 @@ export function createSampleHistory(): SampleHistory {
 
   function addSample(source: PixelFrame, detections: Detection[]): Sample {
     const size = getDownscaledSize(source);
-    const byteCount = size.width * size.height * BYTES_PER_PIXEL;
+    const byteCount = getFrameByteCount(size);
     const isFull =
       samples.length >= MAX_HISTORY_SAMPLE_COUNT ||
       (samples.length + 1) * byteCount > MAX_HISTORY_BYTE_COUNT;

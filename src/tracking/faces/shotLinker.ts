@@ -53,7 +53,7 @@ export function createShotLinker(
         addObservation(trajectory, matches.estimates.get(trajectory)!);
       }
     }
-    // An exchange shows on this sample or on the next one, which comes about as much later.
+    // An identity switch shows on this sample or on the next, one sample interval later.
     const startMs = previousFrame.timestampMs;
     const minDetectionMs = sample.frame.timestampMs;
     const endMs = startMs + 2 * (minDetectionMs - startMs);

@@ -1,9 +1,8 @@
 import { getBoxArea, getIntersectionArea, getLongSide, uniteBoxes } from '../../domain/geometry';
 import type { PixelRect, Size } from '../../types/geometry';
-import type { DetectedFace, PixelFrame } from '../../types/media';
+import type { DetectedFace } from '../../types/media';
 import { isStrong } from './follower';
 
-const BYTES_PER_PIXEL = 4;
 /** Each level's tiles have this share of the previous level's side. */
 const LEVEL_SCALE = 0.5;
 /** A level is worth its detector calls if it divides the smallest face by at least this. */
@@ -71,17 +70,6 @@ export function planTiles(
     previousSide = stride;
   }
   return tiles;
-}
-
-export function cropFrame(frame: PixelFrame, { left, top, width, height }: PixelRect): PixelFrame {
-  const rowLength = width * BYTES_PER_PIXEL;
-  const pixels = new ArrayBuffer(rowLength * height);
-  const bytes = new Uint8Array(pixels);
-  for (let row = 0; row < height; row++) {
-    const offset = ((top + row) * frame.width + left) * BYTES_PER_PIXEL;
-    bytes.set(new Uint8Array(frame.pixels, offset, rowLength), row * rowLength);
-  }
-  return { pixels, width, height, timestampMs: frame.timestampMs };
 }
 
 /**

@@ -1,9 +1,9 @@
 import type { NormalizedBox } from '../../types/geometry';
 import type { DetectedFace, PixelFrame } from '../../types/media';
-import type { Appearance } from './appearance';
+import type { AppearanceDescriptor } from './appearance';
 
 export interface Detection extends DetectedFace {
-  appearance: Appearance;
+  appearance: AppearanceDescriptor;
   /** True once a trajectory covers it. */
   isAssigned: boolean;
 }

@@ -11,6 +11,9 @@ import type { Scene } from './scene';
 import { TrackActions } from './TrackActions';
 import type { SceneStore } from './useScene';
 
+/** Past the middle, so that a centred box keeps the controls at the bottom. */
+const LOWER_HALF_START_RATIO = 0.55;
+
 interface SelectionControlsProps {
   sceneStore: SceneStore;
 }
@@ -21,7 +24,7 @@ function isSelectionInLowerHalf(scene: Scene | null): boolean {
     return false;
   }
   const { viewY, height } = getShapeBounds(outline.shape, scene.frameRect);
-  return viewY + height / 2 > scene.canvasSize.height * 0.55;
+  return viewY + height / 2 > scene.canvasSize.height * LOWER_HALF_START_RATIO;
 }
 
 /** The controls of a selected track on a paused video, at the edge away from its box. */

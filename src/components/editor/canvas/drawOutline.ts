@@ -9,15 +9,15 @@ import {
 } from '@shopify/react-native-skia';
 import { editorSizes } from '../../../config/editorTheme';
 import { colors, spacing } from '../../../config/theme';
+import { getStrokeRadius } from '../../../domain/effectRules';
 import { getBoxCorners, getShortSide } from '../../../domain/geometry';
 import { toViewPoint, toViewRect } from '../../../domain/viewport';
+import { toSkRect } from '../../../rendering/pixelRects';
 import type { PenStroke } from '../../../types/effect';
 import type { NormalizedBox, ViewPoint, ViewRect } from '../../../types/geometry';
 import type { Outline } from './scene';
 
-function toSkRect({ viewX, viewY, width, height }: ViewRect) {
-  return { x: viewX, y: viewY, width, height };
-}
+const MIN_HANDLE_RADIUS = 3;
 
 /** Calls `draw` with a paint that strokes at `strokeWidth`, or fills without one. */
 function drawWithPaint(color: string, strokeWidth: number | null, draw: (paint: SkPaint) => void) {
@@ -47,13 +47,14 @@ function drawBoxOutline(
   outline: Outline,
   frameRect: ViewRect,
 ) {
-  const rect = { rect: toSkRect(toViewRect(box, frameRect)), rx: spacing.xxs, ry: spacing.xxs };
+  const bounds = toViewRect(box, frameRect);
+  const rect = toSkRect({ ...bounds, left: bounds.viewX, top: bounds.viewY });
   const dash = outline.isDashed
     ? Skia.PathEffect.MakeDash([editorSizes.outlineDash, editorSizes.outlineDash])
     : null;
   const drawRect = (paint: SkPaint) => {
     paint.setPathEffect(dash);
-    canvas.drawRRect(rect, paint);
+    canvas.drawRRect({ rect, rx: spacing.xxs, ry: spacing.xxs }, paint);
   };
   drawWithPaint(colors.overlay, editorSizes.outline + 1, drawRect);
   drawWithPaint(outline.color, editorSizes.outline, drawRect);
@@ -61,7 +62,10 @@ function drawBoxOutline(
 
   if (outline.hasHandles) {
     // Full-size handles would hide a small box.
-    const radius = Math.min(editorSizes.boxHandle, Math.max(3, getShortSide(rect.rect) / 4));
+    const radius = Math.min(
+      editorSizes.boxHandle,
+      Math.max(MIN_HANDLE_RADIUS, getShortSide(bounds) / 4),
+    );
     for (const corner of getBoxCorners(box)) {
       const { viewX, viewY } = toViewPoint(corner, frameRect);
       const drawHandle = (paint: SkPaint) => canvas.drawCircle(viewX, viewY, radius, paint);
@@ -84,7 +88,7 @@ function drawStrokeOutline(
     return { x: viewX, y: viewY };
   });
   const path = Skia.Path.Polygon(vertices, false);
-  const diameter = widthNorm * getShortSide(frameRect);
+  const diameter = 2 * getStrokeRadius(widthNorm, frameRect);
   canvas.saveLayer();
   drawWithPaint(color, diameter + 2 * editorSizes.outline, paint => canvas.drawPath(path, paint));
   drawWithPaint(color, diameter, paint => {

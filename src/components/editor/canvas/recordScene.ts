@@ -9,7 +9,7 @@ import {
 } from '@shopify/react-native-skia';
 import { editorSizes } from '../../../config/editorTheme';
 import { colors, spacing } from '../../../config/theme';
-import type { PlacedImage } from '../../../rendering/rasterImages';
+import type { PositionedImage } from '../../../rendering/rasterImages';
 import type { ViewPoint } from '../../../types/geometry';
 import { drawOutline, drawRing } from './drawOutline';
 import type { Scene } from './scene';
@@ -19,7 +19,7 @@ const LOUPE_MAGNIFICATION = 2;
 /** The masked frame, and the part of it that the Pen's draft replaces. */
 interface SceneImages {
   image: SkImage;
-  patch: PlacedImage | undefined;
+  patch: PositionedImage | undefined;
 }
 
 function drawImages(canvas: SkCanvas, { image, patch }: SceneImages, { frame, frameRect }: Scene) {

@@ -1,6 +1,5 @@
 import { colors, effectColors } from '../../../config/theme';
-import { isActiveAt } from '../../../domain/effectRules';
-import { getShortSide } from '../../../domain/geometry';
+import { getStrokeRadius, isActiveAt } from '../../../domain/effectRules';
 import type { MaskIndex, Region } from '../../../domain/maskIndex';
 import { getFrameRect, toNormalizedPoint } from '../../../domain/viewport';
 import type { EditorViewState } from '../../../store/editorViewStore';
@@ -71,7 +70,7 @@ function getOutlines(input: SceneInput): Outline[] {
 }
 
 function getBrush(view: EditorViewState, frameRect: ViewRect): Scene['brush'] {
-  const radius = (view.penWidthNorm * getShortSide(frameRect)) / 2;
+  const radius = getStrokeRadius(view.penWidthNorm, frameRect);
   if (view.touchPoint && view.draftShape?.type === 'stroke') {
     return { center: view.touchPoint, radius };
   }

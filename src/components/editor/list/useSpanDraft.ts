@@ -3,14 +3,13 @@ import { setSpan } from '../../../domain/effectEdits';
 import { clamp } from '../../../domain/geometry';
 import { useEditorActions } from '../../../hooks/editor/useEditorActions';
 import { useEditorSession } from '../../../hooks/editor/useEditorSession';
-import type { Effect } from '../../../types/effect';
+import type { Effect, TimeSpan } from '../../../types/effect';
 
-export type SpanEdge = 'startMs' | 'endMs';
-type Span = Pick<Effect, SpanEdge>;
+export type SpanEdge = keyof TimeSpan;
 
 export interface SpanDraft {
   /** The effect's span, or where its handles are during a drag. */
-  span: Span;
+  span: TimeSpan;
   previewEdge(edge: SpanEdge, timeMs: number): Promise<void>;
   commitEdge(edge: SpanEdge, timeMs: number): Promise<void>;
   discardDraft(): void;
@@ -20,12 +19,12 @@ export interface SpanDraft {
 export function useSpanDraft(effect: Effect): SpanDraft {
   const { project, player } = useEditorSession();
   const { getDisplayedMs, previewEdit, discardPreview, applyEdit } = useEditorActions();
-  const [draftSpan, setDraftSpan] = useState<Span>();
+  const [draftSpan, setDraftSpan] = useState<TimeSpan>();
   const isDragging = useRef(false);
   const durationMs = project.durationMs ?? 0;
 
   /** Resolves once the frame at the edge is on screen, with a span that includes that frame. */
-  async function moveEdge(edge: SpanEdge, timeMs: number): Promise<Span> {
+  async function moveEdge(edge: SpanEdge, timeMs: number): Promise<TimeSpan> {
     const span =
       edge === 'startMs'
         ? { startMs: clamp(timeMs, 0, effect.endMs), endMs: effect.endMs }

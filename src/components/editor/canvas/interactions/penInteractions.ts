@@ -1,7 +1,8 @@
 import { MAX_STROKE_POINT_COUNT } from '../../../../config/limits';
 import { enforceMinimumSize } from '../../../../domain/boxDrag';
 import { addFixedBox, addStroke } from '../../../../domain/effectCreation';
-import { clampToFrame, createBox, getShortSide } from '../../../../domain/geometry';
+import { getStrokeRadius } from '../../../../domain/effectRules';
+import { clampToFrame, createBox } from '../../../../domain/geometry';
 import { smoothStroke } from '../../../../domain/strokeSmoothing';
 import { getViewDistance, toNormalizedPoint, toViewPoint } from '../../../../domain/viewport';
 import type {
@@ -30,7 +31,7 @@ export function getDrawnBox(from: ViewPoint, to: ViewPoint, frameRect: ViewRect)
 export function startStroke(context: InteractionContext, startPoint: ViewPoint): Interaction {
   const { project, frameRect, viewStore, actions } = context;
   const { penAppearance: appearance, penWidthNorm: widthNorm } = viewStore.getState();
-  const brushRadius = (widthNorm * getShortSide(frameRect)) / 2;
+  const brushRadius = getStrokeRadius(widthNorm, frameRect);
   const touchMs = actions.getDisplayedMs();
   let samples: NormalizedPoint[] = [];
   let sampledPoint: ViewPoint | undefined;

@@ -1,8 +1,8 @@
-import { clamp } from '../../domain/geometry';
-import type { NormalizedBox } from '../../types/geometry';
-import type { PixelFrame } from '../../types/media';
+import { clamp } from '../domain/geometry';
+import { BYTES_PER_PIXEL } from '../domain/pixels';
+import type { NormalizedBox } from '../types/geometry';
+import type { PixelFrame } from '../types/media';
 
-const BYTES_PER_PIXEL = 4;
 const CHANNEL_COUNT = 3;
 /** A cell is the mean of this many points squared, so its cost does not depend on its size. */
 const POINTS_PER_CELL_SIDE = 3;
@@ -126,8 +126,8 @@ export function getRelativeDifference(first: Float32Array, second: Float32Array)
 }
 
 /** Share of the cells of `first` whose colour also occurs in some cell of `second`. */
-export function getSharedColorShare(first: Float32Array, second: Float32Array): number {
-  let sharedCount = 0;
+export function getCommonColorShare(first: Float32Array, second: Float32Array): number {
+  let commonCount = 0;
   for (let index = 0; index < first.length; index += CHANNEL_COUNT) {
     for (let otherIndex = 0; otherIndex < second.length; otherIndex += CHANNEL_COUNT) {
       const difference = Math.max(
@@ -136,10 +136,10 @@ export function getSharedColorShare(first: Float32Array, second: Float32Array): 
         Math.abs(first[index + 2] - second[otherIndex + 2]),
       );
       if (difference <= MAX_SAME_COLOR_DIFFERENCE) {
-        sharedCount += 1;
+        commonCount += 1;
         break;
       }
     }
   }
-  return (sharedCount * CHANNEL_COUNT) / first.length;
+  return (commonCount * CHANNEL_COUNT) / first.length;
 }
