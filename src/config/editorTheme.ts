@@ -23,7 +23,6 @@ export const editorSizes = {
   outlineDash: 6,
   boxHandle: 6,
   loupe: 104,
-  /** The canvas gets the media's own height within these limits before the list gets more rows. */
+  /** The canvas gets this height before the list gets a second row. */
   minCanvas: 260,
-  maxCanvas: 340,
 } as const;

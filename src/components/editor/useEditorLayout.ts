@@ -7,6 +7,8 @@ import type { SourceMedia } from '../../types/project';
 
 /** The height in the tool panel that is text, and so grows with the system's text size. */
 const PANEL_TEXT_HEIGHT = 56;
+/** Rows that the list keeps beside tall media, if the canvas still gets its minimum height. */
+const RESERVED_ROW_COUNT = 2;
 const MAX_DEFAULT_ROW_COUNT = 4;
 
 /** Shares the screen's height between the canvas, the tools and the effect list. */
@@ -19,15 +21,16 @@ export function useEditorLayout(source: SourceMedia) {
   const timelineHeight = source.mediaType === 'video' ? editorSizes.timeline : spacing.sm;
   const toolsHeight = editorSizes.toolBar + panelHeight;
   const fixedHeight = editorSizes.header + timelineHeight + toolsHeight + editorSizes.listHeader;
-  const canvasHeight = clamp(
-    (frame.width * source.height) / source.width,
-    editorSizes.minCanvas,
-    editorSizes.maxCanvas,
-  );
-  const spareHeight = frame.height - insets.top - insets.bottom - fixedHeight - canvasHeight;
-  const defaultListHeight = clamp(
-    spareHeight,
+  const availableHeight = frame.height - insets.top - insets.bottom - fixedHeight;
+  const fullWidthHeight = (frame.width * source.height) / source.width;
+  const minListHeight = clamp(
+    availableHeight - editorSizes.minCanvas,
     editorSizes.row,
+    RESERVED_ROW_COUNT * editorSizes.row,
+  );
+  const defaultListHeight = clamp(
+    availableHeight - Math.max(fullWidthHeight, editorSizes.minCanvas),
+    minListHeight,
     MAX_DEFAULT_ROW_COUNT * editorSizes.row,
   );
 
