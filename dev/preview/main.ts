@@ -15,7 +15,20 @@ function mountPhoneFrame(): void {
   document.body.append(frame);
 }
 
+/**
+ * Chromium sends a click to whatever is under a lifted finger, and a phone does not. After a long
+ * press, that is the dialog which the press opened.
+ */
+function preventClickOnNewModal(event: TouchEvent): void {
+  const { clientX, clientY } = event.changedTouches[0];
+  const modal = document.elementFromPoint(clientX, clientY)?.closest('[aria-modal]');
+  if (modal && !modal.contains(event.target as Node)) {
+    event.preventDefault();
+  }
+}
+
 async function startApp(): Promise<void> {
+  addEventListener('touchend', preventClickOnNewModal, { capture: true });
   const iconFont = new FontFace('MaterialDesignIcons', `url(${iconFontUrl})`);
   document.fonts.add(iconFont);
   await Promise.all([LoadSkiaWeb({ locateFile: () => canvasKitUrl }), iconFont.load()]);

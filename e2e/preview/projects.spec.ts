@@ -2,6 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { GROUP_FACE_BOXES } from '../../dev/samples/generator/groupScene';
 import { SAMPLES } from '../../dev/samples/samples';
 import { probeStreams } from '../headless/support/ffmpegTools';
+import { getStableBounds } from '../support/canvasProbe';
 import { expect, test } from '../support/guardedTest';
 import {
   exportMedia,
@@ -17,6 +18,7 @@ import {
 } from '../support/previewApp';
 import { getPhotoDetail, MAX_MASKED_DETAIL } from '../support/pixelMeasures';
 import { readStoredFiles } from '../support/storedFiles';
+import { createTouchscreen } from '../support/touch';
 
 test('a desktop window shows the app and its dialogs in a phone-sized frame', async ({ page }) => {
   await page.setViewportSize({ width: 1280, height: 900 });
@@ -50,6 +52,22 @@ test('acceptance check 12: a reload in the editor restores every effect', async 
     GROUP_FACE_BOXES[0],
   );
   expect(detail).toBeLessThan(MAX_MASKED_DETAIL);
+});
+
+test('the dialog that a long press opens stays open when the finger lifts', async ({ page }) => {
+  await openInEditor(page, SAMPLES.group);
+  await getButton(page, 'Back').tap();
+  const { x, y, w, h } = await getStableBounds(getProjectCards(page));
+  const touch = await createTouchscreen(page);
+  const title = page.getByText('Delete this project?');
+  await touch.pressFingers({ x: x + w / 2, y: y + h / 2 });
+  await title.waitFor();
+
+  await touch.liftFingers();
+
+  // A closing dialog stays on screen until its animation ends.
+  await page.waitForTimeout(1000);
+  await expect(title).toBeVisible();
 });
 
 test('a truncated video is refused and leaves no file', async ({ page }) => {

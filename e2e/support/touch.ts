@@ -17,6 +17,8 @@ export interface Touchscreen {
 }
 
 const MOVE_EVENT_COUNT = 6;
+/** A finger that lifts while moving starts a fling, and Chromium uses the next tap to stop it. */
+const REST_BEFORE_LIFT_MS = 150;
 
 /** Playwright's own touchscreen can only tap, so this one uses the DevTools protocol. */
 export async function createTouchscreen(page: Page): Promise<Touchscreen> {
@@ -41,16 +43,21 @@ export async function createTouchscreen(page: Page): Promise<Touchscreen> {
     }
   }
 
+  async function liftFingers() {
+    await page.waitForTimeout(REST_BEFORE_LIFT_MS);
+    await sendEvent('touchEnd', []);
+  }
+
   return {
     pressFingers: (...points) => sendEvent('touchStart', points),
     moveFingers,
-    liftFingers: () => sendEvent('touchEnd', []),
+    liftFingers,
     async dragFinger(startPoint, ...laterPoints) {
       await sendEvent('touchStart', [startPoint]);
       for (const point of laterPoints) {
         await moveFingers(point);
       }
-      await sendEvent('touchEnd', []);
+      await liftFingers();
     },
   };
 }
