@@ -8,7 +8,7 @@ const MESSAGES = [
   { y: 390, width: 500, isSent: true, lines: ['Thanks! How do I get in?'] },
   { y: 500, width: 500, isSent: false, lines: ['12 Elm Street, flat 4', 'Door code 4821 7730'] },
   { y: 660, width: 560, isSent: false, lines: ['Call me if anything is odd:', '+1 202 555 0143'] },
-  { y: 820, width: 470, isSent: true, lines: ['You are the best, Sam'] },
+  { y: 820, width: 470, isSent: true, lines: ['Perfect, thank you!'] },
 ];
 
 /** The line with the door code. */
@@ -33,8 +33,8 @@ export const MESSAGES_SCENE: Scene = {
       drawRect({ x: 0, y: 0, w: SIZE.width, h: 140 }, '#f4f5f9'),
       drawLine('M62 50 42 70 62 90', '#3570d4', 6),
       drawEllipse(140, 70, 42, 42, '#e8875f'),
-      drawText('S', 140, 84, 'font-size: 40px; font-weight: 600; fill: white; text-anchor: middle'),
-      drawText('Sam Rivera', 204, 84, 'font-size: 38px; font-weight: 600; fill: #1c1d24'),
+      drawText('L', 140, 84, 'font-size: 40px; font-weight: 600; fill: white; text-anchor: middle'),
+      drawText('Landlord', 204, 84, 'font-size: 38px; font-weight: 600; fill: #1c1d24'),
       drawText('Today 9:32', 420, 196, 'font-size: 26px; fill: #7a7e8c; text-anchor: middle'),
       ...MESSAGES.map(drawMessage),
       drawRect({ x: 36, y: 990, w: 768, h: 88 }, '#f4f5f9', 44),
