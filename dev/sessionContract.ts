@@ -1,5 +1,7 @@
 // The state rules of the Nitro spec, written once, so that no stand-in is more lenient than the
 // phone. A stand-in supplies only a backend that decodes and encodes.
+import { ignoreError } from '../src/domain/errors';
+import { getFrameByteCount } from '../src/domain/pixels';
 import type { FrameExtractor, VideoSession } from '../src/services/interfaces';
 import type { PixelFrame, VideoSessionOptions } from '../src/types/media';
 
@@ -47,7 +49,7 @@ export async function openCheckedSession(
   const { startMs, width, height } = options;
   const hasOutput = options.outputOptions !== undefined;
   const backend = await openBackend();
-  const sharedPixels = new Uint8Array(width * height * 4);
+  const sharedPixels = new Uint8Array(getFrameByteCount(options));
   let unwrittenTimestampMs: number | undefined;
   let hasEnded = false;
   let hasFailed = false;
@@ -143,7 +145,7 @@ export function createCheckedExtractor(backend: FrameExtractor): FrameExtractor 
         checkContract(!closing, 'The FrameExtractor is closed');
         return backend.extractFrame(timestampMs, seekMode);
       });
-      lastCall = call.catch(() => undefined);
+      lastCall = call.catch(ignoreError);
       return call;
     },
     closeExtractor() {

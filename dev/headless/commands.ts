@@ -4,7 +4,7 @@ import { setImmediate } from 'node:timers/promises';
 import { DEFAULT_SETTINGS } from '../../src/config/defaultSettings';
 import { createId } from '../../src/domain/createId';
 import { addTrackedEffects, EMPTY_EFFECT_SET } from '../../src/domain/effectCreation';
-import { TARGET_MARGIN_RATIO } from '../../src/domain/effectRules';
+import { getDefaultAppearance, TARGET_MARGIN_RATIO } from '../../src/domain/effectRules';
 import { throwIfAborted } from '../../src/domain/errors';
 import { exportModeSchema } from '../../src/domain/projectFileSchema';
 import { createFaceAnalyzer } from '../../src/services/analysis/faceAnalyzer';
@@ -39,10 +39,7 @@ function writeEffects(
 ) {
   const effectSet = addTrackedEffects(EMPTY_EFFECT_SET, kind, results, {
     project: { ...source, id: createId() },
-    appearance: {
-      style: DEFAULT_SETTINGS.defaultStyle,
-      strength: DEFAULT_SETTINGS.defaultStrength,
-    },
+    appearance: getDefaultAppearance(DEFAULT_SETTINGS),
   });
   return writeFile(path, `${JSON.stringify(effectSet, null, 2)}\n`);
 }

@@ -1,5 +1,6 @@
 import { rm } from 'node:fs/promises';
 import { AppError } from '../../src/domain/errors';
+import { getFrameByteCount } from '../../src/domain/pixels';
 import type { MediaEngine } from '../../src/services/interfaces';
 import type { Size } from '../../src/types/geometry';
 import type { PixelFrame, VideoSessionOptions } from '../../src/types/media';
@@ -15,11 +16,11 @@ import { startVideoEncoder } from './ffmpeg/videoEncoder';
 import { probeVideoSource, type VideoSource } from './ffmpeg/videoProbe';
 
 async function openBackend(options: VideoSessionOptions): Promise<SessionBackend> {
-  const { sourcePath, startMs, width, height, outputOptions } = options;
+  const { sourcePath, startMs, outputOptions } = options;
   const source = probeVideoSource(sourcePath);
   const decoder = startVideoDecoder(source, options, { seekMs: startMs, minTimestampMs: startMs });
   const encoder = outputOptions && startVideoEncoder(source, options, outputOptions);
-  const decodedPixels = new Uint8Array(width * height * 4);
+  const decodedPixels = new Uint8Array(getFrameByteCount(options));
   return {
     advanceFrame: () => decoder.decodeFrame(decodedPixels),
     copyPixels: async target => target.set(decodedPixels),
@@ -41,7 +42,7 @@ async function extractExactFrame(
 ): Promise<PixelFrame> {
   const seekMs = Math.min(requestedMs, source.metadata.durationMs);
   const decoder = startVideoDecoder(source, { width, height }, { seekMs, minTimestampMs: 0 });
-  const pixels = new Uint8Array(width * height * 4);
+  const pixels = new Uint8Array(getFrameByteCount({ width, height }));
   const nextPixels = new Uint8Array(pixels.length);
   try {
     let timestampMs = await decoder.decodeFrame(pixels);

@@ -112,7 +112,7 @@ export function readEffectSet(path: string, source: SourceMedia): EffectSet {
   return effectSet;
 }
 
-/** Rejects a recording of other media, which would put the masks in the wrong places. */
+/** Rejects a recording of other media, which would put the masks at the wrong positions. */
 export function readRecording(path: string, source: SourceMedia): DetectionRecording {
   const { width, height, fps, detections } = readJsonFile(path, recordingSchema);
   if (Math.abs(width / height / (source.width / source.height) - 1) > MAX_ASPECT_RATIO_ERROR) {

@@ -1,6 +1,7 @@
 import { MAX_STRENGTH } from '../config/limits';
-import type { Appearance, Effect, Keyframe, TimeSpan } from '../types/effect';
+import type { Appearance, Effect, EffectKind, Keyframe, TimeSpan } from '../types/effect';
 import type { Size } from '../types/geometry';
+import type { Settings } from '../types/settings';
 import { getShortSide } from './geometry';
 
 /** Share of a detected face's size that its mask adds on every side. */
@@ -14,6 +15,10 @@ export const FEATHER_WIDTH_PX = 2;
 const SAFE_CELL_COUNT = 6;
 /** A face with more cells than this at full strength is covered with a solid fill. */
 const MAX_FACE_CELL_COUNT = 10;
+
+export function getMarginRatio(kind: EffectKind): number {
+  return kind === 'face' ? FACE_MARGIN_RATIO : TARGET_MARGIN_RATIO;
+}
 
 /** Side of a mosaic cell, in source pixels. */
 export function getCellSize(sourceSize: Size, strength: number): number {
@@ -44,6 +49,12 @@ export function getLargestBoxSide(keyframes: Keyframe[], sourceSize: Size): numb
     (side, { w, h }) => Math.max(side, w * sourceSize.width, h * sourceSize.height),
     0,
   );
+}
+
+export function getDefaultAppearance(
+  settings: Pick<Settings, 'defaultStyle' | 'defaultStrength'>,
+): Appearance {
+  return { style: settings.defaultStyle, strength: settings.defaultStrength };
 }
 
 /** Raises the user's defaults until the largest box of a new face or target is unreadable. */

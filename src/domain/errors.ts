@@ -22,3 +22,8 @@ export function throwIfAborted(signal: JobContext['signal']): void {
     throw new Error('The job was aborted');
   }
 }
+
+/** A rejection handler for a failure that needs no report, such as that of a clean-up or a cache. */
+export function ignoreError(): undefined {
+  return undefined;
+}

@@ -1,4 +1,4 @@
-import { ignoreError } from '../services/storage/ignoreError';
+import { ignoreError } from '../domain/errors';
 import { useServices } from './useServices';
 
 /** After a failure the explanation stays on screen, and it names where to go. */

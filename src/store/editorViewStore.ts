@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { getDefaultAppearance } from '../domain/effectRules';
 import type { ReviewMoment } from '../domain/reviewMarkers';
 import { FITTED_VIEWPORT, type Viewport } from '../domain/viewport';
 import type { Appearance, EffectSet, MaskShape } from '../types/effect';
@@ -39,7 +40,7 @@ export type EditorViewStore = StoreApi<EditorViewState>;
 export function createEditorViewStore(settings: Settings): EditorViewStore {
   return createStore<EditorViewState>(() => ({
     tool: 'faces',
-    penAppearance: { style: settings.defaultStyle, strength: settings.defaultStrength },
+    penAppearance: getDefaultAppearance(settings),
     penWidthNorm: settings.defaultWidthNorm,
     penShape: 'stroke',
     targetBox: null,

@@ -10,3 +10,11 @@ export type {
   VideoEncodingOptions,
   VideoSessionOptions,
 } from 'veilcut-media-engine';
+
+/** A face is found if it reaches both limits. Tiles lower the first one only. */
+export interface SmallestFace {
+  /** Share of the input's long side. */
+  sizeRatio: number;
+  /** Input pixels. */
+  sizePx: number;
+}

@@ -4,8 +4,9 @@ import {
   SEEK_TOLERANCE_MS,
   type SessionBackend,
 } from '../../dev/sessionContract';
-import { AppError } from '../../src/domain/errors';
+import { AppError, ignoreError } from '../../src/domain/errors';
 import { limitSize } from '../../src/domain/geometry';
+import { getFrameByteCount } from '../../src/domain/pixels';
 import type { FileSystem, MediaEngine } from '../../src/services/interfaces';
 import type { Size } from '../../src/types/geometry';
 import type { PixelFrame, VideoMetadata, VideoSessionOptions } from '../../src/types/media';
@@ -81,7 +82,7 @@ export function generateFrame(
   size: Size = media,
   timestampMs = 0,
 ): PixelFrame {
-  const pixels = new Uint8Array(size.width * size.height * 4);
+  const pixels = new Uint8Array(getFrameByteCount(size));
   fillPixels(pixels, size, media, timestampMs);
   return { pixels: pixels.buffer, width: size.width, height: size.height, timestampMs };
 }
@@ -162,7 +163,7 @@ export function createGeneratedMediaEngine(files: MediaFiles): GeneratedMediaEng
         openHandleCount -= 1;
         if (outputOptions && !isOutputFinished) {
           // closeSession never rejects, even on a file system that refuses the deletion.
-          await files.deletePath(outputOptions.outputPath).catch(() => undefined);
+          await files.deletePath(outputOptions.outputPath).catch(ignoreError);
         }
       },
     };

@@ -11,6 +11,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { AppError } from '../../../src/domain/errors';
 import { limitSize } from '../../../src/domain/geometry';
+import { getFrameByteCount } from '../../../src/domain/pixels';
 import type { PhotoMetadata, PixelFrame } from '../../../src/types/media';
 import { getClockwiseRotation, runDecodingTool } from './tools';
 
@@ -114,7 +115,7 @@ export function decodePhotoFile(path: string, maxLongSide: number): PixelFrame {
     ...outputArguments,
   ];
   const pixels = new Uint8Array(runDecodingTool(path, 'ffmpeg', decodeArguments, image.bytes));
-  if (pixels.length !== width * height * 4) {
+  if (pixels.length !== getFrameByteCount({ width, height })) {
     throw new AppError('unsupportedFile', `${path} decodes to ${pixels.length} bytes`);
   }
   flattenOntoWhite(pixels);

@@ -1,4 +1,5 @@
 import { useEffect, useImperativeHandle, useRef, type CSSProperties } from 'react';
+import { ignoreError } from '../../../src/domain/errors';
 import type { Playback, PlayerViewProps } from '../../../src/services/interfaces';
 import type { BlobStore } from './blobStore';
 
@@ -21,7 +22,7 @@ export function createVideoElementPlayback(blobStore: BlobStore): Playback {
         return undefined;
       }
       // `play` rejects when `pause` interrupts it. A real failure arrives as the `error` event.
-      video.play().catch(() => {});
+      video.play().catch(ignoreError);
       return () => video.pause();
     }, [isPlaying, sourcePath]);
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
@@ -8,9 +8,9 @@ import {
 } from 'react-native-gesture-handler';
 import { colors, motion, opacities, radii, sizes, spacing } from '../../config/theme';
 import { clamp } from '../../domain/geometry';
+import { getAdjustableProps } from './adjustableProps';
 import { GradientFill } from './GradientFill';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const ACCESSIBILITY_STEP_COUNT = 20;
 
 export interface SliderProps {
@@ -40,10 +40,10 @@ export function Slider({ label, value, min, max, disabled, onChange, onCommit }:
     onCommit?.(nextValue);
   }
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
+  function adjustValue(direction: 1 | -1) {
     const step = Math.ceil((max - min) / ACCESSIBILITY_STEP_COUNT);
     if (!disabled) {
-      commitValue(clamp(value + (nativeEvent.actionName === 'increment' ? step : -step), min, max));
+      commitValue(clamp(value + direction * step, min, max));
     }
   }
 
@@ -68,17 +68,11 @@ export function Slider({ label, value, min, max, disabled, onChange, onCommit }:
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        accessible
-        // iOS derives the adjustable trait from this role only, not from `role="slider"`.
-        accessibilityRole="adjustable"
-        aria-label={label}
+        {...getAdjustableProps(label, String(value), adjustValue)}
         aria-disabled={disabled}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={value}
-        aria-valuetext={String(value)}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
         style={[styles.target, disabled && styles.disabled]}
       >

@@ -1,4 +1,5 @@
 import { PaintStyle, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';
+import { getDefaultAppearance } from '../../domain/effectRules';
 import { createSurface, readCanvasPixels } from '../../rendering/rasterImages';
 import type { SkiaApi } from '../../rendering/skiaApi';
 import { runInScope } from '../../rendering/skiaScope';
@@ -73,7 +74,7 @@ const SHAPES: { color: string; path: string; strokeWidth?: number }[] = [
 
 /** A box on the face and a pen stroke along the number plate. */
 export function getSampleMasks(settings: Omit<Settings, 'exportMode'>): Mask[] {
-  const appearance = { style: settings.defaultStyle, strength: settings.defaultStrength };
+  const appearance = getDefaultAppearance(settings);
   const points = [
     { x: 0.665, y: 0.747 },
     { x: 0.797, y: 0.747 },

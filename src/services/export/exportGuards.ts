@@ -1,4 +1,4 @@
-import { AppError, throwIfAborted } from '../../domain/errors';
+import { AppError, ignoreError, throwIfAborted } from '../../domain/errors';
 import { FREE_SPACE_FACTOR } from '../../domain/exportParameters';
 import type { JobContext } from '../../types/job';
 import type { ExportRequest } from '../interfaces';
@@ -35,7 +35,7 @@ export async function runFailingClosed(
     throwIfAborted(job.signal);
   } catch (error) {
     // The first error is the cause to report. If the deletion fails, the next launch repeats it.
-    await fileSystem.deletePath(outputPath).catch(() => undefined);
+    await fileSystem.deletePath(outputPath).catch(ignoreError);
     throw error;
   }
   job.onProgress(1);

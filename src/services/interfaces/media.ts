@@ -3,6 +3,7 @@ import type {
   DetectedFace,
   FrameExtractorOptions,
   PixelFrame,
+  SmallestFace,
   VideoSessionOptions,
 } from '../../types/media';
 
@@ -22,14 +23,6 @@ export interface MediaEngine extends Pick<
 > {
   openVideoSession(options: VideoSessionOptions): Promise<VideoSession>;
   openFrameExtractor(options: FrameExtractorOptions): Promise<FrameExtractor>;
-}
-
-/** A face is found if it reaches both limits. Tiles lower the first one only. */
-export interface SmallestFace {
-  /** Share of the input's long side. */
-  sizeRatio: number;
-  /** Input pixels. */
-  sizePx: number;
 }
 
 export interface FaceDetector {

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import type * as Native from 'veilcut-media-engine';
-import type { FaceDetector, SmallestFace } from '../interfaces';
+import type { SmallestFace } from '../../types/media';
+import type { FaceDetector } from '../interfaces';
 import { callEngine } from './mediaEngine';
 
 // Neither vendor documents a hard limit, and these were not measured on a device. An estimate errs

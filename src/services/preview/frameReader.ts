@@ -1,3 +1,4 @@
+import { ignoreError } from '../../domain/errors';
 import type { PixelFrame, SeekMode } from '../../types/media';
 import type { SourceMedia } from '../../types/project';
 import type { FrameExtractor, MediaEngine } from '../interfaces';
@@ -21,7 +22,7 @@ export function createLazyFrameReader(
     const pendingOpening = opening;
     opening = undefined;
     // A failure to open has already reached the caller of readFrame.
-    const extractor = await pendingOpening?.catch(() => undefined);
+    const extractor = await pendingOpening?.catch(ignoreError);
     await extractor?.closeExtractor();
   }
 

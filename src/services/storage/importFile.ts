@@ -1,10 +1,9 @@
 import { EMPTY_EFFECT_SET } from '../../domain/effectCreation';
-import { getErrorCode } from '../../domain/errors';
+import { getErrorCode, ignoreError } from '../../domain/errors';
 import type { ErrorCode } from '../../types/errors';
 import type { Project } from '../../types/project';
 import type { AppServices, MediaFile } from '../interfaces';
 import { probeMedia } from '../probeMedia';
-import { ignoreError } from './ignoreError';
 import { addPendingCapture } from './pendingCaptures';
 import { updateThumbnail } from './updateThumbnail';
 
@@ -13,7 +12,7 @@ type ImportServices = Pick<
   'fileSystem' | 'keyValueStore' | 'mediaEngine' | 'projectStore' | 'thumbnailRenderer'
 >;
 
-/** The causes that lie in the file itself, so that a second attempt would fail too. */
+/** Errors caused by the content of the file, so that a second attempt would fail too. */
 const PERMANENT_ERROR_CODES: ErrorCode[] = ['unsupportedFile', 'videoTooLong', 'mediaTooLarge'];
 
 async function importFile(

@@ -1,8 +1,8 @@
 import * as z from 'zod';
+import { ignoreError } from '../../domain/errors';
 import { projectSchema } from '../../domain/projectFileSchema';
 import type { ProjectSummary } from '../../types/project';
 import type { KeyValueStore } from '../interfaces';
-import { ignoreError } from './ignoreError';
 
 const INDEX_KEY = 'projectIndex';
 

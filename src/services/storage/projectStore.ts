@@ -1,9 +1,8 @@
 import { createId } from '../../domain/createId';
 import { EMPTY_EFFECT_SET } from '../../domain/effectCreation';
-import { AppError, getErrorCode } from '../../domain/errors';
+import { AppError, getErrorCode, ignoreError } from '../../domain/errors';
 import type { Project, ProjectSummary, SourceMedia } from '../../types/project';
 import type { MediaFile, ProjectStore, StoredProject } from '../interfaces';
-import { ignoreError } from './ignoreError';
 import {
   createIndexEntry,
   createUnreadableEntry,
@@ -32,7 +31,9 @@ export function createProjectStore(services: StorageServices): ProjectStore {
   let scannedCatalog: Catalog | undefined;
   let queueTail: Promise<unknown> = Promise.resolve();
 
-  function enqueue<Result>(operation: (catalog: Catalog) => Promise<Result>): Promise<Result> {
+  function enqueueOperation<Result>(
+    operation: (catalog: Catalog) => Promise<Result>,
+  ): Promise<Result> {
     const result = queueTail.then(async () => {
       scannedCatalog ??= await scanStorage(services, projectRevisions);
       return operation(scannedCatalog);
@@ -54,24 +55,27 @@ export function createProjectStore(services: StorageServices): ProjectStore {
     return { ...entry, updatedAt, thumbnailUri };
   }
 
-  async function writeProject(catalog: Catalog, stored: StoredProject): Promise<void> {
+  async function writeProject(catalog: Catalog, storedProject: StoredProject): Promise<void> {
     const project = {
-      ...stored.project,
-      sourceUri: stored.project.sourceUri.slice(pathPrefix.length),
+      ...storedProject.project,
+      sourceUri: storedProject.project.sourceUri.slice(pathPrefix.length),
     };
     const oldRevisions = catalog.index.get(project.id)?.revisions ?? [];
-    const revisions = await projectRevisions.writeRevision({ ...stored, project }, oldRevisions);
+    const revisions = await projectRevisions.writeRevision(
+      { ...storedProject, project },
+      oldRevisions,
+    );
     await setEntry(catalog, createIndexEntry(project, revisions));
   }
 
   /** Saves that queue up behind a write all find one state here, and the first of them writes it. */
   async function writeUnsavedProject(catalog: Catalog, projectId: string): Promise<void> {
-    const stored = unsavedProjects.get(projectId);
+    const storedProject = unsavedProjects.get(projectId);
     // A project that was deleted does not come back, and an unreadable file is not replaced.
-    if (stored && catalog.index.get(projectId)?.isReadable) {
-      await writeProject(catalog, stored);
+    if (storedProject && catalog.index.get(projectId)?.isReadable) {
+      await writeProject(catalog, storedProject);
     }
-    if (unsavedProjects.get(projectId) === stored) {
+    if (unsavedProjects.get(projectId) === storedProject) {
       unsavedProjects.delete(projectId);
     }
   }
@@ -98,11 +102,11 @@ export function createProjectStore(services: StorageServices): ProjectStore {
   }
 
   async function loadProject(catalog: Catalog, projectId: string): Promise<StoredProject> {
-    const stored = unsavedProjects.get(projectId) ?? (await readProject(catalog, projectId));
-    if (!(await fileSystem.exists(stored.project.sourceUri))) {
-      throw new AppError('mediaMissing', `${stored.project.sourceUri} does not exist`);
+    const storedProject = unsavedProjects.get(projectId) ?? (await readProject(catalog, projectId));
+    if (!(await fileSystem.exists(storedProject.project.sourceUri))) {
+      throw new AppError('mediaMissing', `${storedProject.project.sourceUri} does not exist`);
     }
-    return stored;
+    return storedProject;
   }
 
   async function addProject(
@@ -143,7 +147,9 @@ export function createProjectStore(services: StorageServices): ProjectStore {
     }
     const oldPath = catalog.thumbnailPaths.get(project.id);
     const path = getThumbnailPath(fileSystem, project);
-    await writeAtomically(fileSystem, path, partial => fileSystem.writeBase64(partial, base64));
+    await writeAtomically(fileSystem, path, partialPath =>
+      fileSystem.writeBase64(partialPath, base64),
+    );
     catalog.thumbnailPaths.set(project.id, path);
     if (oldPath) {
       await fileSystem.deletePath(oldPath).catch(ignoreError);
@@ -191,33 +197,39 @@ export function createProjectStore(services: StorageServices): ProjectStore {
 
   return {
     listProjects: () =>
-      enqueue(async catalog =>
+      enqueueOperation(async catalog =>
         [...catalog.index.values()]
           .map(entry => getSummary(catalog, entry))
           .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt)),
       ),
     createProject: (source, origin) =>
-      enqueue(catalog => (origin === 'camera' ? addCapture : addImport)(catalog, source)),
-    loadProject: projectId => enqueue(catalog => loadProject(catalog, projectId)),
-    saveProject(stored) {
-      unsavedProjects.set(stored.project.id, stored);
-      return enqueue(catalog => writeUnsavedProject(catalog, stored.project.id));
+      enqueueOperation(catalog => (origin === 'camera' ? addCapture : addImport)(catalog, source)),
+    loadProject: projectId => enqueueOperation(catalog => loadProject(catalog, projectId)),
+    saveProject(storedProject) {
+      unsavedProjects.set(storedProject.project.id, storedProject);
+      return enqueueOperation(catalog => writeUnsavedProject(catalog, storedProject.project.id));
     },
     async flushProjects() {
       const projectIds = [...unsavedProjects.keys()];
-      await Promise.all(projectIds.map(id => enqueue(catalog => writeUnsavedProject(catalog, id))));
+      await Promise.all(
+        projectIds.map(id => enqueueOperation(catalog => writeUnsavedProject(catalog, id))),
+      );
     },
-    saveThumbnail: (project, base64) => enqueue(catalog => saveThumbnail(catalog, project, base64)),
-    deleteProject: projectId => enqueue(catalog => deleteProject(catalog, projectId)),
-    deleteAllProjects: () => enqueue(deleteAllProjects),
+    saveThumbnail: (project, base64) =>
+      enqueueOperation(catalog => saveThumbnail(catalog, project, base64)),
+    deleteProject: projectId => enqueueOperation(catalog => deleteProject(catalog, projectId)),
+    deleteAllProjects: () => enqueueOperation(deleteAllProjects),
     getByteCount: () =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         const files = await listStoredFiles(fileSystem);
         return files.reduce((total, { byteCount }) => total + byteCount, 0);
       }),
-    createRecordingPath: () => enqueue(async () => getCapturePath(fileSystem, createId(), 'video')),
-    retainCapture: file => enqueue(catalog => retainCapture(catalog, file)),
-    listOrphanCaptures: () => enqueue(async catalog => [...catalog.orphanCaptures.values()]),
-    markCaptureUnreadable: file => enqueue(catalog => markCaptureUnreadable(catalog, file)),
+    createRecordingPath: () =>
+      enqueueOperation(async () => getCapturePath(fileSystem, createId(), 'video')),
+    retainCapture: file => enqueueOperation(catalog => retainCapture(catalog, file)),
+    listOrphanCaptures: () =>
+      enqueueOperation(async catalog => [...catalog.orphanCaptures.values()]),
+    markCaptureUnreadable: file =>
+      enqueueOperation(catalog => markCaptureUnreadable(catalog, file)),
   };
 }

@@ -1,5 +1,5 @@
+import { ignoreError } from '../../domain/errors';
 import type { MediaFile, PlatformServices } from '../interfaces';
-import { ignoreError } from './ignoreError';
 import {
   createIndexEntry,
   createUnreadableEntry,

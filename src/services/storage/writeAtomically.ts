@@ -1,16 +1,16 @@
+import { ignoreError } from '../../domain/errors';
 import type { FileSystem } from '../interfaces';
-import { ignoreError } from './ignoreError';
 import { PARTIAL_FILE_SUFFIX } from './storageLayout';
 
-/** A file appears at `path`, which must not exist, only once `write` has finished it. */
+/** A file appears at `path`, which must not exist, only once `writeFile` has finished it. */
 export async function writeAtomically(
   fileSystem: FileSystem,
   path: string,
-  write: (partialPath: string) => Promise<void>,
+  writeFile: (partialPath: string) => Promise<void>,
 ): Promise<void> {
   const partialPath = path + PARTIAL_FILE_SUFFIX;
   try {
-    await write(partialPath);
+    await writeFile(partialPath);
     await fileSystem.moveFile(partialPath, path);
   } catch (error) {
     await fileSystem.deletePath(partialPath).catch(ignoreError);

@@ -1,5 +1,5 @@
 import { addTrackedEffects, type CreationContext } from '../../domain/effectCreation';
-import { FACE_MARGIN_RATIO, TARGET_MARGIN_RATIO } from '../../domain/effectRules';
+import { getDefaultAppearance, getMarginRatio } from '../../domain/effectRules';
 import { throwIfAborted } from '../../domain/errors';
 import { findUnmatchedFaces } from '../../domain/faceMerge';
 import type { TargetJobRequest } from '../../domain/projectFileTypes';
@@ -16,10 +16,7 @@ import type { AppThunk } from '../thunkTypes';
 const FACE_BATCH_SIZE = 20;
 
 function getCreationContext(project: Project, { settings }: RootState): CreationContext {
-  return {
-    project,
-    appearance: { style: settings.defaultStyle, strength: settings.defaultStrength },
-  };
+  return { project, appearance: getDefaultAppearance(settings) };
 }
 
 /** Adds the outcome of a job to the state. The runner dispatches it only if the job completes. */
@@ -56,8 +53,8 @@ export function runTargetJob(
 ): AppThunk<Promise<JobCompletion>> {
   return async (_dispatch, getState, { services }) => {
     const before = selectEffectSet(getState());
-    const isFace = before.effects.some(({ id, kind }) => id === effectId && kind === 'face');
-    const marginRatio = isFace ? FACE_MARGIN_RATIO : TARGET_MARGIN_RATIO;
+    const continuedEffect = before.effects.find(({ id }) => id === effectId);
+    const marginRatio = getMarginRatio(continuedEffect?.kind ?? 'target');
     const result = await services.objectTracker.trackObject(
       { source: project, box, timestampMs, direction, marginRatio },
       job,

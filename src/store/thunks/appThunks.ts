@@ -1,4 +1,4 @@
-import { ignoreError } from '../../services/storage/ignoreError';
+import { ignoreError } from '../../domain/errors';
 import { retainPendingCaptures } from '../../services/storage/pendingCaptures';
 import { loadSettings, saveSettings } from '../../services/storage/settingsStorage';
 import type { Settings } from '../../types/settings';

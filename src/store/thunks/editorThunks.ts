@@ -20,7 +20,7 @@ import {
   projectRequested,
 } from '../slices/editorSlice';
 import type { AppThunk } from '../thunkTypes';
-import { abandonJob, restoreInterruptedJob } from './jobThunks';
+import { discardJob, restoreInterruptedJob } from './jobThunks';
 import { refreshProjectList, renderMissingThumbnail } from './projectListThunks';
 import { flushProject, saveOpenProject } from './saveThunks';
 import { showFailure } from './toastThunks';
@@ -59,7 +59,7 @@ export function openProject(projectId: string): AppThunk {
  */
 export function releaseProject(): AppThunk {
   return dispatch => {
-    const jobEnded = dispatch(abandonJob());
+    const jobEnded = dispatch(discardJob());
     dispatch(projectClosed());
     return jobEnded;
   };
@@ -90,11 +90,11 @@ function isJobOutdated(state: RootState): boolean {
   return request?.type === 'export';
 }
 
-function applyEdit(action: UnknownAction): AppThunk<void> {
+function dispatchAndSave(action: UnknownAction): AppThunk<void> {
   return (dispatch, getState) => {
     dispatch(action);
     if (isJobOutdated(getState())) {
-      void dispatch(abandonJob());
+      void dispatch(discardJob());
     }
     void dispatch(saveOpenProject());
   };
@@ -115,7 +115,7 @@ export function commitEdit(edit: (effectSet: EffectSet) => EffectSet): AppThunk<
       return false;
     }
     if (after !== before) {
-      dispatch(applyEdit(editCommitted({ effectSet: after, editedAtMs: Date.now() })));
+      dispatch(dispatchAndSave(editCommitted({ effectSet: after, editedAtMs: Date.now() })));
     }
     return after !== before;
   };
@@ -124,7 +124,7 @@ export function commitEdit(edit: (effectSet: EffectSet) => EffectSet): AppThunk<
 export function undoEdit(): AppThunk<void> {
   return (dispatch, getState) => {
     if (selectCanUndo(getState())) {
-      dispatch(applyEdit(editUndone({ editedAtMs: Date.now() })));
+      dispatch(dispatchAndSave(editUndone({ editedAtMs: Date.now() })));
     }
   };
 }
@@ -132,7 +132,7 @@ export function undoEdit(): AppThunk<void> {
 export function redoEdit(): AppThunk<void> {
   return (dispatch, getState) => {
     if (selectCanRedo(getState())) {
-      dispatch(applyEdit(editRedone({ editedAtMs: Date.now() })));
+      dispatch(dispatchAndSave(editRedone({ editedAtMs: Date.now() })));
     }
   };
 }

@@ -1,7 +1,6 @@
 import { createId } from '../../domain/createId';
-import { throwIfAborted } from '../../domain/errors';
+import { ignoreError, throwIfAborted } from '../../domain/errors';
 import type { ExportJobRequest } from '../../domain/projectFileTypes';
-import { ignoreError } from '../../services/storage/ignoreError';
 import type { JobContext } from '../../types/job';
 import type { MediaType, Project } from '../../types/project';
 import { selectEffectSet, selectExportResult } from '../selectors';

@@ -1,5 +1,5 @@
+import { ignoreError } from '../../domain/errors';
 import type { JobRequest } from '../../services/interfaces';
-import { ignoreError } from '../../services/storage/ignoreError';
 import { selectExportResult, selectIsJobRunning, selectJob, selectProject } from '../selectors';
 import { jobCancelled, jobDismissed, jobQueued } from '../slices/jobSlice';
 import type { AppThunk } from '../thunkTypes';
@@ -10,7 +10,7 @@ import { savePendingJob } from './saveThunks';
  * Removes the job from the state at once, in any state, and then deletes its export. A job that was
  * running stays in the project file and comes back as interrupted, since the user did not cancel it.
  */
-export function abandonJob(): AppThunk {
+export function discardJob(): AppThunk {
   return async (dispatch, getState, { services, pendingWork }) => {
     if (!selectJob(getState())) {
       return pendingWork.jobRun;
@@ -45,7 +45,7 @@ export function startJob(request: JobRequest): AppThunk {
     const previousJob = selectJob(getState());
     // A retry keeps `exportResult`, so that a refusal by the photo library wastes no encoding.
     const isRetry = previousJob?.state === 'failed' && isSameExport(previousJob.request, request);
-    const previousRun = isRetry ? pendingWork.jobRun : dispatch(abandonJob());
+    const previousRun = isRetry ? pendingWork.jobRun : dispatch(discardJob());
 
     const controller = new AbortController();
     pendingWork.jobController = controller;
@@ -85,7 +85,7 @@ export function retryJob(): AppThunk {
 export function dismissJob(): AppThunk {
   return async (dispatch, getState) => {
     if (!selectIsJobRunning(getState())) {
-      await dispatch(abandonJob());
+      await dispatch(discardJob());
     }
   };
 }

@@ -1,5 +1,5 @@
+import { ignoreError } from '../../domain/errors';
 import type { StoredProject } from '../../services/interfaces';
-import { ignoreError } from '../../services/storage/ignoreError';
 import { updateThumbnail } from '../../services/storage/updateThumbnail';
 import { selectProjectSummaries } from '../selectors';
 import { projectListFailed, projectsListed } from '../slices/projectsSlice';

@@ -1,3 +1,4 @@
+import { ignoreError } from '../../domain/errors';
 import { deletePendingCaptures } from '../../services/storage/pendingCaptures';
 import { selectIsJobRunning } from '../selectors';
 import type { AppThunk } from '../thunkTypes';
@@ -40,5 +41,5 @@ export function deleteAllProjects(): AppThunk {
 /** Resolves with `undefined` if the private directory cannot be read. */
 export function getStorageByteCount(): AppThunk<Promise<number | undefined>> {
   return (_dispatch, _getState, { services }) =>
-    services.projectStore.getByteCount().catch(() => undefined);
+    services.projectStore.getByteCount().catch(ignoreError);
 }

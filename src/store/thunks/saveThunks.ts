@@ -1,4 +1,4 @@
-import { ignoreError } from '../../services/storage/ignoreError';
+import { ignoreError } from '../../domain/errors';
 import { selectStoredProject, selectToast } from '../selectors';
 import { projectChanged } from '../slices/projectsSlice';
 import { toastDismissed } from '../slices/toastSlice';

@@ -1,6 +1,6 @@
 import { getBoxArea, getIntersectionArea, getLongSide, uniteBoxes } from '../../domain/geometry';
 import type { PixelRect, Size } from '../../types/geometry';
-import type { DetectedFace } from '../../types/media';
+import type { DetectedFace, SmallestFace } from '../../types/media';
 import { isStrong } from './follower';
 
 /** Each level's tiles have this share of the previous level's side. */
@@ -17,12 +17,6 @@ const MAX_OVERLAP_RATIO = 0.5;
 const MAX_WEAK_FACE_FACTOR = 2.5;
 /** Two detections are one face if this share of the smaller one lies in the other. */
 const MIN_DUPLICATE_OVERLAP = 0.6;
-
-/** What a detector declares: it finds the faces that reach both sizes. */
-interface DetectorLimits {
-  sizeRatio: number;
-  sizePx: number;
-}
 
 /** Evenly spread start positions of tiles that cover `length`. */
 function getTileStarts(length: number, tileLength: number, overlap: number): number[] {
@@ -46,23 +40,23 @@ function createTileGrid(frameSize: Size, side: number, overlap: number): PixelRe
 /** Overlapping tiles, largest first. Empty if tiles would not reveal smaller faces. */
 export function planTiles(
   frameSize: Size,
-  { sizeRatio, sizePx }: DetectorLimits,
+  { sizeRatio, sizePx }: SmallestFace,
   maxLevelCount: number,
 ): PixelRect[] {
   const longSide = getLongSide(frameSize);
-  const getSmallestFace = (inputSide: number) =>
+  const getMinFaceSide = (inputSide: number) =>
     Math.max(sizeRatio * inputSide, sizePx, MIN_USEFUL_FACE_RATIO * longSide);
 
   const tiles: PixelRect[] = [];
   let previousSide = longSide;
   for (let level = 0; level < maxLevelCount; level++) {
-    const previousFace = getSmallestFace(previousSide);
+    const previousFaceSide = getMinFaceSide(previousSide);
     const stride = previousSide * LEVEL_SCALE;
-    if (previousFace < MIN_LEVEL_GAIN * getSmallestFace(stride)) {
+    if (previousFaceSide < MIN_LEVEL_GAIN * getMinFaceSide(stride)) {
       break;
     }
     const overlap = Math.min(
-      Math.max(OVERLAP_FACE_COUNT * previousFace, MIN_OVERLAP_RATIO * stride),
+      Math.max(OVERLAP_FACE_COUNT * previousFaceSide, MIN_OVERLAP_RATIO * stride),
       MAX_OVERLAP_RATIO * stride,
     );
     const side = Math.ceil(stride + overlap / 2) + 1;
@@ -76,7 +70,7 @@ export function planTiles(
  * A tile is there for faces that the level above cannot see. A weak detection that is large enough
  * for that level, and that only the tile reports, is a patch of hair or wall.
  */
-export function isPlausibleInTile(face: DetectedFace, { sizeRatio }: DetectorLimits): boolean {
+export function isPlausibleInTile(face: DetectedFace, { sizeRatio }: SmallestFace): boolean {
   return isStrong(face) || Math.min(face.w, face.h) < MAX_WEAK_FACE_FACTOR * sizeRatio;
 }
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../config/theme';
-import { FACE_MARGIN_RATIO, TARGET_MARGIN_RATIO } from '../../../domain/effectRules';
+import { getMarginRatio } from '../../../domain/effectRules';
 import { clamp, removeMargin } from '../../../domain/geometry';
 import { getBoxAt } from '../../../domain/keyframes';
 import { canSplitAt, splitTrack } from '../../../domain/trackEdits';
@@ -27,10 +27,7 @@ export function TrackActions({ effect, track }: TrackActionsProps) {
   function startTracking(direction: TrackingDirection) {
     const timestampMs = getDisplayedMs();
     const mask = getBoxAt(track.keyframes, clamp(timestampMs, effect.startMs, effect.endMs));
-    const box = removeMargin(
-      mask,
-      effect.kind === 'face' ? FACE_MARGIN_RATIO : TARGET_MARGIN_RATIO,
-    );
+    const box = removeMargin(mask, getMarginRatio(effect.kind));
     void dispatch(startJob({ type: 'target', effectId: effect.id, box, timestampMs, direction }));
   }
 

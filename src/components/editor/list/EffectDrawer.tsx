@@ -14,7 +14,7 @@ import { colors, motion, radii, sizes, spacing } from '../../../config/theme';
 import { clamp } from '../../../domain/geometry';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { AppText } from '../../common/AppText';
-import { getAdjustableProps } from '../adjustableProps';
+import { getAdjustableProps } from '../../common/adjustableProps';
 import { EffectList } from './EffectList';
 import { ReviewNavigator } from './ReviewNavigator';
 

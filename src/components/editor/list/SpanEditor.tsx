@@ -9,7 +9,7 @@ import { useEffectLabel } from '../../../hooks/editor/useEffectLabel';
 import { useTimeDrag } from '../../../hooks/editor/useTimeDrag';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Effect } from '../../../types/effect';
-import { getAdjustableProps } from '../adjustableProps';
+import { getAdjustableProps } from '../../common/adjustableProps';
 import { toPercent } from '../timeline/spanStyle';
 import { SpanBar } from './SpanBar';
 import type { SpanDraft, SpanEdge } from './useSpanDraft';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../config/theme';
 import { isTrackableBox } from '../../../domain/boxDrag';
 import { addFixedBox } from '../../../domain/effectCreation';
+import { getDefaultAppearance } from '../../../domain/effectRules';
 import { useEditorActions } from '../../../hooks/editor/useEditorActions';
 import { useEditorSession, useViewState } from '../../../hooks/editor/useEditorSession';
 import { useAppStore } from '../../../hooks/useAppStore';
@@ -35,8 +36,8 @@ export function TargetPanel() {
   };
 
   const handleKeepStill = () => {
-    const { defaultStyle, defaultStrength } = selectSettings(store.getState());
-    const context = { project, appearance: { style: defaultStyle, strength: defaultStrength } };
+    const appearance = getDefaultAppearance(selectSettings(store.getState()));
+    const context = { project, appearance };
     const { effects: previousEffects } = selectEffectSet(store.getState());
     applyEdit(effectSet => addFixedBox(effectSet, 'target', box, getDisplayedMs(), context));
     const { effects } = selectEffectSet(store.getState());

@@ -5,7 +5,7 @@ import { sizes } from '../../../config/theme';
 import { useEditorSession, usePlayerState } from '../../../hooks/editor/useEditorSession';
 import { useTimeDrag } from '../../../hooks/editor/useTimeDrag';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { getAdjustableProps } from '../adjustableProps';
+import { getAdjustableProps } from '../../common/adjustableProps';
 import { Filmstrip } from './Filmstrip';
 
 const ACCESSIBILITY_STEP_MS = 1000;
