@@ -1,7 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 /** What libraries write to `console.error` although nothing has failed. */
-const HARMLESS_MESSAGES = [
+const IGNORED_CONSOLE_ERRORS = [
   // react-native-web's TouchableWithoutFeedback, which is react-native-modal's backdrop.
   /^Accessing element\.ref was removed in React 19/,
   // LiteRT's start-up log, which Emscripten writes to standard error.
@@ -30,7 +30,10 @@ export const test = baseTest.extend({
     );
     context.on('console', message => {
       const text = message.text();
-      if (message.type() === 'error' && !HARMLESS_MESSAGES.some(pattern => pattern.test(text))) {
+      if (
+        message.type() === 'error' &&
+        !IGNORED_CONSOLE_ERRORS.some(pattern => pattern.test(text))
+      ) {
         violations.push(`Console error: ${text}`);
       }
     });

@@ -1,6 +1,6 @@
 // The media that the contract cases expect. Each runner encodes it in its own way.
 
-type Rgb = [red: number, green: number, blue: number];
+import type { Rgb } from '../fakes/generatedMediaEngine';
 
 export const MARKER_COLOR: Rgb = [200, 40, 40];
 

@@ -37,11 +37,14 @@ function mapOutputFrames(context: ContractContext, mapFrame: (frame: PixelFrame)
   );
 }
 
-function createMisuseCase(
+function createViolationCase(
   name: string,
-  misuse: (session: VideoSession) => Promise<void>,
+  violateContract: (session: VideoSession) => Promise<void>,
 ): ContractCase {
-  return { name, runCase: context => runSession(context, getOutputOverrides(context), misuse) };
+  return {
+    name,
+    runCase: context => runSession(context, getOutputOverrides(context), violateContract),
+  };
 }
 
 function paintFrame(frame: PixelFrame): void {
@@ -110,23 +113,23 @@ export const OUTPUT_CASES: ContractCase[] = [
         assertRejects(session.writeFrame((await readNextFrame(session)).pixels)),
       ),
   },
-  createMisuseCase('readFrame rejects if the previous frame was not written', async session => {
+  createViolationCase('readFrame rejects if the previous frame was not written', async session => {
     await readNextFrame(session);
     await assertRejects(session.readFrame(0));
   }),
-  createMisuseCase('readFrame rejects if it would skip a frame of the output', session =>
+  createViolationCase('readFrame rejects if it would skip a frame of the output', session =>
     assertRejects(session.readFrame(500)),
   ),
-  createMisuseCase('writeFrame rejects a second write of one frame', async session => {
+  createViolationCase('writeFrame rejects a second write of one frame', async session => {
     const { pixels } = await readNextFrame(session);
     await session.writeFrame(pixels);
     await assertRejects(session.writeFrame(pixels));
   }),
-  createMisuseCase('writeFrame rejects a buffer of another length', async session => {
+  createViolationCase('writeFrame rejects a buffer of another length', async session => {
     await readNextFrame(session);
     await assertRejects(session.writeFrame(new ArrayBuffer(16)));
   }),
-  createMisuseCase('finishOutput rejects before the end', async session => {
+  createViolationCase('finishOutput rejects before the end', async session => {
     await session.writeFrame((await readNextFrame(session)).pixels);
     await assertRejects(session.finishOutput());
   }),

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createVideoExporter } from '../../src/services/export/videoExporter';
 import { createTestServices, restartServices } from '../fakes/createTestServices';
-import { createGate } from '../fakes/gate';
+import { createLatch } from '../fakes/latch';
 import { press, renderApp } from '../support/renderApp';
 import { expectClearAt, expectMaskedAt, STRIPED_PHOTO, STRIPED_VIDEO } from './canvasPixels';
 import {
@@ -131,14 +131,14 @@ test('acceptance check 9: a Smart export is saved with its audio, below the sour
 
 test('acceptance check 11: a cancelled analysis adds no rows', async () => {
   const services = await openVideo();
-  const gate = createGate();
+  const latch = createLatch();
   services.faceDetector.setFaces([LEFT_FACE]);
-  services.faceDetector.setHook(timestampMs => (timestampMs > 1000 ? gate.wait() : undefined));
+  services.faceDetector.setHook(timestampMs => (timestampMs > 1000 ? latch.wait() : undefined));
   await chooseTool('Auto Faces');
-  await act(() => gate.reached);
+  await act(() => latch.reached);
 
   await press('Cancel');
-  await act(async () => gate.open());
+  await act(async () => latch.release());
 
   await waitFor(() => expect(services.backgroundJob.notificationTitle).toBeNull());
   expect(screen.getByRole('button', { name: 'Find faces' })).toBeOnTheScreen();

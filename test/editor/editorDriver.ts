@@ -9,7 +9,7 @@ import { importQueuedMedia, press, renderApp } from '../support/renderApp';
 const CANVAS_WIDTH = 320;
 
 export const LEFT_FACE = { x: 0.15, y: 0.3, w: 0.15, h: 0.25 };
-export const RIGHT_FACE = { x: 0.65, y: 0.3, w: 0.15, h: 0.25 };
+const RIGHT_FACE = { x: 0.65, y: 0.3, w: 0.15, h: 0.25 };
 export const LEFT_FACE_CENTER = [0.225, 0.425];
 export const RIGHT_FACE_CENTER = [0.725, 0.425];
 

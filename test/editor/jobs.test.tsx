@@ -1,19 +1,19 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppError } from '../../src/domain/errors';
 import { createTestServices, restartServices } from '../fakes/createTestServices';
-import { createGate } from '../fakes/gate';
+import { createLatch } from '../fakes/latch';
 import { press, pressAndroidBack, renderApp } from '../support/renderApp';
 import { chooseTool, LEFT_FACE, openVideo, pressInModal } from './editorDriver';
 
 describe('while an analysis runs', () => {
   let services;
-  let gate;
+  let latch;
   beforeEach(async () => {
     services = await openVideo();
-    gate = createGate();
-    services.faceDetector.setHook(gate.wait);
+    latch = createLatch();
+    services.faceDetector.setHook(latch.wait);
     await chooseTool('Auto Faces');
-    await act(() => gate.reached);
+    await act(() => latch.reached);
   });
 
   test('the tools and Export are locked', () => {
@@ -46,7 +46,7 @@ describe('while an analysis runs', () => {
 
     await pressInModal('Leave');
     await screen.findByRole('button', { name: 'Import' });
-    await act(async () => gate.open());
+    await act(async () => latch.release());
 
     await waitFor(() => expect(services.mediaEngine.getOpenHandleCount()).toBe(0));
   });
@@ -62,12 +62,12 @@ describe('while an analysis runs', () => {
 });
 
 test('the time remaining is extrapolated from the progress', async () => {
-  const gate = createGate();
+  const latch = createLatch();
   let reportProgress;
   const faceAnalyzer = {
     analyzeFaces(_source, { onProgress }) {
       reportProgress = onProgress;
-      return gate.wait();
+      return latch.wait();
     },
   };
   await openVideo({}, createTestServices({ faceAnalyzer }));

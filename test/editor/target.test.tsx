@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../src/config/theme';
-import { createGate } from '../fakes/gate';
+import { createLatch } from '../fakes/latch';
 import { press } from '../support/renderApp';
 import { expectMaskedAt, STRIPED_VIDEO } from './canvasPixels';
 import {
@@ -67,14 +67,14 @@ test('a drag inside the box moves it', async () => {
 });
 
 test('Cancel during tracking adds no row', async () => {
-  const gate = createGate();
-  services.objectTracker.setHook(gate.wait);
+  const latch = createLatch();
+  services.objectTracker.setHook(latch.wait);
   await drawBox();
   await press('Track');
   await screen.findByText('Tracking…');
 
   await press('Cancel');
-  await act(async () => gate.open());
+  await act(async () => latch.release());
 
   expect(getRowLabels()).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { probeMedia } from '../../src/services/probeMedia';
 import type { EffectSet } from '../../src/types/effect';
+import { getColorAt } from '../contract/contractHelpers';
 import {
   createGeneratedMediaEngine,
   type GeneratedPhoto,
@@ -88,4 +89,8 @@ export type ExportSetup = Awaited<ReturnType<typeof createExportSetup>>;
 export function expectOnlySourceRemains({ fileSystem, mediaEngine }: ExportSetup): void {
   expect([...fileSystem.files.keys()]).toEqual([SOURCE_PATH]);
   expect(mediaEngine.getOpenHandleCount()).toBe(0);
+}
+
+export function getLeftAndRightValues(frame) {
+  return [0.2, 0.8].map(x => getColorAt(frame, x, 0.5)[0]);
 }

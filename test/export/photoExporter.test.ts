@@ -1,19 +1,13 @@
 import { createPhotoExporter } from '../../src/services/export/photoExporter';
-import { createThumbnailRenderer } from '../../src/services/thumbnailRenderer';
-import { getColorAt } from '../contract/contractHelpers';
 import { decodeJpeg, replaceSurfaceFactory } from '../rendering/renderHelpers';
 import {
   createExportSetup,
   expectOnlySourceRemains,
+  getLeftAndRightValues,
   OUTPUT_PATH,
   WHITE_PHOTO,
-  WHITE_VIDEO,
   type ExportSetup,
 } from './exportSetup';
-
-function getLeftAndRightValues(frame) {
-  return [0.2, 0.8].map(x => getColorAt(frame, x, 0.5)[0]);
-}
 
 describe('photo export', () => {
   let setup: ExportSetup;
@@ -108,18 +102,4 @@ describe('photo export', () => {
     await expect(exportPhoto().finally(() => clock.mockRestore())).rejects.toThrow('aborted');
     expect(tileCount).toBe(1);
   });
-});
-
-test.each([
-  ['photo', WHITE_PHOTO],
-  ['video', WHITE_VIDEO],
-])('the thumbnail of a %s shows the masked picture', async (_, media) => {
-  const setup = await createExportSetup(media);
-  const { source, effectSet } = setup.request;
-  const base64 = await createThumbnailRenderer(setup.services).renderProjectThumbnail(
-    source,
-    effectSet,
-  );
-  expect(getLeftAndRightValues(decodeJpeg(base64))).toEqual([0, 255]);
-  expectOnlySourceRemains(setup);
 });

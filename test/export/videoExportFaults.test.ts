@@ -23,7 +23,11 @@ function exportVideo(requestFields = {}) {
   );
 }
 
-function runAt(operation: string, timestampMs: number | undefined, action: () => void) {
+function runDuringOperation(
+  operation: string,
+  timestampMs: number | undefined,
+  action: () => void,
+) {
   setup.mediaEngine.setHook((currentOperation, currentMs) => {
     if (currentOperation === operation && currentMs === timestampMs) {
       action();
@@ -49,7 +53,7 @@ describe.each([
   ['finishOutput', undefined, 'interrupted'],
 ] as const)('during %s', (operation, timestampMs, code) => {
   test(`${code} is reported and leaves no output`, async () => {
-    runAt(operation, timestampMs, () => {
+    runDuringOperation(operation, timestampMs, () => {
       throw new AppError(code, 'Injected');
     });
     await expect(exportVideo()).rejects.toMatchObject({ code });
@@ -57,7 +61,7 @@ describe.each([
   });
 
   test('a cancel leaves no output', async () => {
-    runAt(operation, timestampMs, () => setup.controller.abort());
+    runDuringOperation(operation, timestampMs, () => setup.controller.abort());
     await expect(exportVideo()).rejects.toThrow('aborted');
     expectOnlySourceRemains(setup);
   });

@@ -37,7 +37,7 @@ test('leaves a switched-off effect out', async () => {
   expect(await getMaskedTimestampsMs(setup)).toEqual([]);
 });
 
-test('places a moving mask by the timestamp of each frame, and not by its index', async () => {
+test('positions a moving mask by the timestamp of each frame, and not by its index', async () => {
   const keyframes = [
     { tMs: 0, x: 0, y: 0, w: 0.2, h: 1, confidence: 1 },
     { tMs: 800, x: 0.8, y: 0, w: 0.2, h: 1, confidence: 1 },

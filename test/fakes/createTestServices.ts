@@ -42,8 +42,6 @@ export function createTestPlatform(fileSystem = createMemoryFileSystem()) {
   };
 }
 
-export type TestPlatform = ReturnType<typeof createTestPlatform>;
-
 /**
  * The fakes of `createTestPlatform`, the real project store and face analyzer over them, and fakes
  * of the other services. Each fake has the methods that script it.

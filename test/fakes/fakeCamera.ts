@@ -8,7 +8,7 @@ import type {
   RecordingEndReason,
   RecordingOptions,
 } from '../../src/services/interfaces';
-import type { Hook } from './gate';
+import type { Hook } from './hook';
 import type { GeneratedMediaEngine } from './generatedMediaEngine';
 import type { MemoryFileSystem } from './memoryFileSystem';
 import { TEST_PHOTO, TEST_VIDEO } from './testMedia';

@@ -9,7 +9,7 @@ import type {
   PhotoLibrary,
   ShareSheet,
 } from '../../src/services/interfaces';
-import type { Hook } from './gate';
+import type { Hook } from './hook';
 
 export interface FakePermissions extends Permissions {
   /** Both are granted by default. */

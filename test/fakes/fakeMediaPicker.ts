@@ -1,6 +1,6 @@
 import type { MediaFile, MediaPicker } from '../../src/services/interfaces';
 import type { MediaType } from '../../src/types/project';
-import type { Hook } from './gate';
+import type { Hook } from './hook';
 import type { GeneratedMediaEngine, GeneratedPhoto, GeneratedVideo } from './generatedMediaEngine';
 import type { MemoryFileSystem } from './memoryFileSystem';
 import { TEST_PHOTO, TEST_VIDEO } from './testMedia';

@@ -1,11 +1,11 @@
 import type { ThumbnailRenderer } from '../../src/services/interfaces';
-import type { Hook } from './gate';
+import type { Hook } from './hook';
 
 export interface FakeThumbnailRenderer extends ThumbnailRenderer {
   setHook(hook: Hook | undefined): void;
 }
 
-/** In place of a JPEG, the file names the effects that it would show: "masks: Pen 1, Face 2". */
+/** Instead of a JPEG, the file names the effects that it would show: "masks: Pen 1, Face 2". */
 export function createFakeThumbnailRenderer(): FakeThumbnailRenderer {
   let hook: Hook | undefined;
   return {

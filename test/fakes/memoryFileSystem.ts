@@ -49,7 +49,12 @@ export function createMemoryFileSystem(privateDirectory = PRIVATE_DIRECTORY): Me
     }
   }
 
-  async function write(operation: FileOperation, path: string, prefix: string, text: string) {
+  async function writeContent(
+    operation: FileOperation,
+    path: string,
+    prefix: string,
+    text: string,
+  ) {
     checkParentExists(path);
     files.set(path, prefix + text.slice(0, Math.floor(text.length / 2)));
     await hook?.(operation, path);
@@ -110,9 +115,9 @@ export function createMemoryFileSystem(privateDirectory = PRIVATE_DIRECTORY): Me
       await hook?.('readText', path);
       return getContent(path);
     },
-    writeText: (path, text) => write('writeText', path, '', text),
-    appendText: async (path, text) => write('appendText', path, getContent(path), text),
-    writeBase64: (path, base64) => write('writeBase64', path, '', atob(base64)),
+    writeText: (path, text) => writeContent('writeText', path, '', text),
+    appendText: async (path, text) => writeContent('appendText', path, getContent(path), text),
+    writeBase64: (path, base64) => writeContent('writeBase64', path, '', atob(base64)),
     async moveFile(sourcePath, targetPath) {
       await hook?.('moveFile', targetPath);
       checkParentExists(targetPath);

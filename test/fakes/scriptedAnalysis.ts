@@ -6,7 +6,7 @@ import type {
   TrackObjectRequest,
 } from '../../src/services/interfaces';
 import type { NormalizedBox } from '../../src/types/geometry';
-import type { Hook } from './gate';
+import type { Hook } from './hook';
 
 export interface ScriptedFaceDetector extends FaceDetector {
   /** The same boxes on every frame, or the boxes for each timestamp. The default is none. */

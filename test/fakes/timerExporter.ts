@@ -6,7 +6,7 @@ import type {
   VideoExporter,
 } from '../../src/services/interfaces';
 import type { JobContext } from '../../src/types/job';
-import type { Hook } from './gate';
+import type { Hook } from './hook';
 
 export interface TimerExporter extends VideoExporter, PhotoExporter {
   estimateExport: PhotoExporter['estimateExport'];

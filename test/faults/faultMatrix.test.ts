@@ -2,10 +2,10 @@ import { openProject } from '../../src/store/thunks/editorThunks';
 import { retryJob } from '../../src/store/thunks/jobThunks';
 import { flushProject } from '../../src/store/thunks/saveThunks';
 import { getLabels, getToast, listPaths, relaunchApp, waitUntilIdle } from '../store/testApp';
-import { runWithFault, type FaultName, type World } from './faultWorld';
+import { runWithFault, type FaultName, type FaultHarness } from './faultHarness';
 import {
   expectCurrentThumbnail,
-  expectNothingLeftOpen,
+  expectResourcesReleased,
   expectOnlyMaskedOutput,
   listOrphanPaths,
 } from './invariants';
@@ -30,78 +30,82 @@ const MEDIA_FAULTS: FaultName[] = [
 const JOB_FAULTS: FaultName[] = [...MEDIA_FAULTS, 'cancel'];
 const DELETION_SCENARIOS = [scenarios.DELETION, scenarios.DELETION_OF_ALL];
 
-async function relaunchWorld(world: World): Promise<World> {
-  const relaunched = { ...world, ...(await relaunchApp(world)) };
-  await relaunched.dispatch(openProject(world.projectId));
+async function relaunchHarness(harness: FaultHarness): Promise<FaultHarness> {
+  const relaunched = { ...harness, ...(await relaunchApp(harness)) };
+  await relaunched.dispatch(openProject(harness.projectId));
   await waitUntilIdle();
   return relaunched;
 }
 
 /** What the user would tap next: Retry where it is offered, and otherwise the same button. */
-async function recover(world: World, scenario: scenarios.CheckedScenario) {
-  await world.dispatch(flushProject());
-  await world.dispatch(retryJob());
-  if (!scenario.hasResult(world)) {
-    await scenario.act(world);
+async function recoverFromFault(harness: FaultHarness, scenario: scenarios.CheckedScenario) {
+  await harness.dispatch(flushProject());
+  await harness.dispatch(retryJob());
+  if (!scenario.hasResult(harness)) {
+    await scenario.act(harness);
   }
 }
 
-async function checkAfterKill(world: World, scenario: scenarios.CheckedScenario) {
-  const relaunched = await relaunchWorld(world);
+async function checkAfterKill(harness: FaultHarness, scenario: scenarios.CheckedScenario) {
+  const relaunched = await relaunchHarness(harness);
   expect(listOrphanPaths(relaunched)).toEqual([]);
-  if (world.isAcknowledged) {
+  if (harness.isAcknowledged) {
     expect(scenario.hasResult(relaunched)).toBe(true);
   }
-  if (world.getState().job.current?.state === 'done' && !scenario.hasResult(relaunched)) {
+  if (harness.getState().job.current?.state === 'done' && !scenario.hasResult(relaunched)) {
     // The job had ended and its save had not, so it is offered again.
     expect(getToast(relaunched)?.error).toBe('interrupted');
   }
   return relaunched;
 }
 
-function checkAfterFailure(world: World, scenario: scenarios.CheckedScenario, fault: FaultName) {
-  expectNothingLeftOpen(world);
-  const isCancelled = world.getState().job.current?.state === 'cancelled';
+function checkAfterFailure(
+  harness: FaultHarness,
+  scenario: scenarios.CheckedScenario,
+  fault: FaultName,
+) {
+  expectResourcesReleased(harness);
+  const isCancelled = harness.getState().job.current?.state === 'cancelled';
   if (isCancelled) {
-    expect(scenario.hasResult(world)).toBe(false);
-  } else if (!scenario.hasResult(world) && fault !== 'project deletion') {
-    expect(getToast(world)).toEqual({
+    expect(scenario.hasResult(harness)).toBe(false);
+  } else if (!scenario.hasResult(harness) && fault !== 'project deletion') {
+    expect(getToast(harness)).toEqual({
       kind: expect.stringMatching(/Failed$/),
       error: expect.any(String),
     });
   }
   // A recording waits for its recovery, and a file whose deletion was refused for the next launch.
   if (fault !== 'refused write') {
-    expect(listOrphanPaths(world).filter(path => !path.includes('/captures/'))).toEqual([]);
+    expect(listOrphanPaths(harness).filter(path => !path.includes('/captures/'))).toEqual([]);
   }
 }
 
 async function checkRun(
-  faultedWorld: World,
+  faultedWorld: FaultHarness,
   scenario: scenarios.CheckedScenario,
   fault: FaultName,
 ) {
-  let world = faultedWorld;
+  let harness = faultedWorld;
   if (fault === 'process kill') {
-    world = await checkAfterKill(world, scenario);
+    harness = await checkAfterKill(harness, scenario);
   } else {
-    checkAfterFailure(world, scenario, fault);
+    checkAfterFailure(harness, scenario, fault);
   }
-  expectCurrentThumbnail(world);
+  expectCurrentThumbnail(harness);
 
   if (fault === 'project deletion' || DELETION_SCENARIOS.includes(scenario)) {
     if (fault !== 'project deletion') {
-      await recover(world, scenario);
+      await recoverFromFault(harness, scenario);
     }
-    expect(listPaths(world, world.projectId)).toEqual([]);
+    expect(listPaths(harness, harness.projectId)).toEqual([]);
   } else {
-    await recover(world, scenario);
-    world = await relaunchWorld(world);
-    expect(scenario.hasResult(world)).toBe(true);
-    expect(getLabels(world)).toContain('Pen 1');
-    expect(listOrphanPaths(world)).toEqual([]);
+    await recoverFromFault(harness, scenario);
+    harness = await relaunchHarness(harness);
+    expect(scenario.hasResult(harness)).toBe(true);
+    expect(getLabels(harness)).toContain('Pen 1');
+    expect(listOrphanPaths(harness)).toEqual([]);
   }
-  await expectOnlyMaskedOutput(world);
+  await expectOnlyMaskedOutput(harness);
 }
 
 describe.each([
@@ -122,7 +126,7 @@ describe.each([
       let run = await runWithFault(scenario, fault, faultIndex);
       expect(run.stepName).toBeDefined();
       while (run.stepName) {
-        await checkRun(run.world, scenario, fault).catch(error => {
+        await checkRun(run.harness, scenario, fault).catch(error => {
           error.message = `At step ${faultIndex} (${run.stepName}): ${error.message}`;
           throw error;
         });

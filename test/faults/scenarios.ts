@@ -16,10 +16,10 @@ import {
   getLabels,
   TARGET_REQUEST,
 } from '../store/testApp';
-import type { Scenario, World } from './faultWorld';
+import type { Scenario, FaultHarness } from './faultHarness';
 
 /** The colour under the stroke that every prepared project has. */
-export const SECRET_COLOR = [255, 0, 0] as const;
+export const SOURCE_COLOR = [255, 0, 0] as const;
 
 /** Where the autosave scenario draws "Pen 2" across the frame. */
 export const LONG_STROKE_Y = 0.125;
@@ -30,92 +30,95 @@ export const CLIP = {
   durationMs: 800,
   frameRate: 5,
   hasAudio: true,
-  getPixel: () => SECRET_COLOR,
+  getPixel: () => SOURCE_COLOR,
 };
 
 export interface CheckedScenario extends Scenario {
   /** Whether the action's result is there, in an editor that shows the prepared project. */
-  hasResult(world: World): boolean;
+  hasResult(harness: FaultHarness): boolean;
 }
 
 /** Opens a project with one saved stroke, "Pen 1". */
-async function prepareProject(world: World, mediaType = 'video') {
-  const { mediaPicker } = world.services;
+async function prepareProject(harness: FaultHarness, mediaType = 'video') {
+  const { mediaPicker } = harness.services;
   (mediaType === 'video' ? mediaPicker.queueVideo : mediaPicker.queuePhoto)(CLIP);
-  world.projectId = (await world.dispatch(importMedia()))!;
-  await world.dispatch(openProject(world.projectId));
-  drawStroke(world);
-  await world.dispatch(closeProject());
-  await world.dispatch(openProject(world.projectId));
+  harness.projectId = (await harness.dispatch(importMedia()))!;
+  await harness.dispatch(openProject(harness.projectId));
+  drawStroke(harness);
+  await harness.dispatch(closeProject());
+  await harness.dispatch(openProject(harness.projectId));
 }
 
-const listOtherProjects = (world: World) =>
-  world.getState().projects.summaries.filter(({ id }) => id !== world.projectId);
+const listOtherProjects = (harness: FaultHarness) =>
+  harness.getState().projects.summaries.filter(({ id }) => id !== harness.projectId);
 
 function createExportScenario(mediaType: string): CheckedScenario {
   return {
-    prepare: world => prepareProject(world, mediaType),
-    act: world => world.dispatch(startJob(EXPORT_REQUEST)),
-    hasResult: world => world.services.photoLibrary.savedFiles.length > 0,
+    prepare: harness => prepareProject(harness, mediaType),
+    act: harness => harness.dispatch(startJob(EXPORT_REQUEST)),
+    hasResult: harness => harness.services.photoLibrary.savedFiles.length > 0,
   };
 }
 
 /** Long enough for its project file to be written in several chunks. */
-function drawLongStroke(world: World) {
-  const { project } = world.getState().editor;
+function drawLongStroke(harness: FaultHarness) {
+  const { project } = harness.getState().editor;
   const points = Array.from({ length: 600 }, (_, index) => ({ x: index / 601, y: LONG_STROKE_Y }));
   const context = { project: project!, appearance: { style: 'solid', strength: 60 } as const };
-  world.dispatch(commitEdit(set => addStroke(set, { widthNorm: 0.2, points }, 0, context)));
+  harness.dispatch(commitEdit(set => addStroke(set, { widthNorm: 0.2, points }, 0, context)));
 }
 
 export const IMPORT: CheckedScenario = {
   prepare: prepareProject,
-  act(world) {
-    world.services.mediaPicker.queueVideo(CLIP);
-    return world.dispatch(importMedia());
+  act(harness) {
+    harness.services.mediaPicker.queueVideo(CLIP);
+    return harness.dispatch(importMedia());
   },
-  hasResult: world => listOtherProjects(world).length > 0,
+  hasResult: harness => listOtherProjects(harness).length > 0,
 };
 
 export const CAPTURE: CheckedScenario = {
-  async prepare(world) {
-    await prepareProject(world);
-    await world.services.mediaEngine.addVideo((await world.dispatch(createRecordingPath()))!, CLIP);
-    world.isAcknowledged = true;
+  async prepare(harness) {
+    await prepareProject(harness);
+    await harness.services.mediaEngine.addVideo(
+      (await harness.dispatch(createRecordingPath()))!,
+      CLIP,
+    );
+    harness.isAcknowledged = true;
   },
-  act(world) {
-    const paths = [...world.services.fileSystem.files.keys()];
+  act(harness) {
+    const paths = [...harness.services.fileSystem.files.keys()];
     const path = paths.find(candidate => candidate.includes('/captures/'))!;
-    return world.dispatch(importCapture({ path, mediaType: 'video' }));
+    return harness.dispatch(importCapture({ path, mediaType: 'video' }));
   },
-  hasResult: world => listOtherProjects(world).length > 0,
+  hasResult: harness => listOtherProjects(harness).length > 0,
 };
 
 export const AUTOSAVE: CheckedScenario = {
   prepare: prepareProject,
-  async act(world) {
-    drawLongStroke(world);
-    await world.dispatch(flushProject());
-    world.isAcknowledged = true;
-    await world.dispatch(closeProject());
-    await world.dispatch(openProject(world.projectId));
+  async act(harness) {
+    drawLongStroke(harness);
+    await harness.dispatch(flushProject());
+    harness.isAcknowledged = true;
+    await harness.dispatch(closeProject());
+    await harness.dispatch(openProject(harness.projectId));
   },
-  hasResult: world => getLabels(world).includes('Pen 2'),
+  hasResult: harness => getLabels(harness).includes('Pen 2'),
 };
 
 export const FACE_ANALYSIS: CheckedScenario = {
-  prepare(world) {
-    world.services.faceDetector.setFaces([FACE_BOX]);
-    return prepareProject(world);
+  prepare(harness) {
+    harness.services.faceDetector.setFaces([FACE_BOX]);
+    return prepareProject(harness);
   },
-  act: world => world.dispatch(startJob(FACES_REQUEST)),
-  hasResult: world => getLabels(world).includes('Face 1'),
+  act: harness => harness.dispatch(startJob(FACES_REQUEST)),
+  hasResult: harness => getLabels(harness).includes('Face 1'),
 };
 
 export const TARGET_ANALYSIS: CheckedScenario = {
   prepare: prepareProject,
-  act: world => world.dispatch(startJob({ ...TARGET_REQUEST, timestampMs: 400 })),
-  hasResult: world => getLabels(world).includes('Target 1'),
+  act: harness => harness.dispatch(startJob({ ...TARGET_REQUEST, timestampMs: 400 })),
+  hasResult: harness => getLabels(harness).includes('Target 1'),
 };
 
 export const VIDEO_EXPORT = createExportScenario('video');
@@ -123,11 +126,11 @@ export const PHOTO_EXPORT = createExportScenario('photo');
 
 export const DELETION: CheckedScenario = {
   prepare: prepareProject,
-  act: world => world.dispatch(deleteProject(world.projectId)),
-  hasResult: world => world.getState().projects.summaries.length === 0,
+  act: harness => harness.dispatch(deleteProject(harness.projectId)),
+  hasResult: harness => harness.getState().projects.summaries.length === 0,
 };
 
 export const DELETION_OF_ALL: CheckedScenario = {
   ...DELETION,
-  act: world => world.dispatch(deleteAllProjects()),
+  act: harness => harness.dispatch(deleteAllProjects()),
 };

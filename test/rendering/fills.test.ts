@@ -5,9 +5,10 @@ import {
   createBlurReference,
   createBoxMask,
   createMosaicReference,
-  createReader,
+  createPixelReader,
   createTexturedFrame,
   getMaxError,
+  isAnyPixel,
   isInside,
   isOutside,
 } from './reference';
@@ -44,19 +45,13 @@ describe('mosaic', () => {
     maskFrame(getTestSkia(), reduced, sourceSize, [
       createBoxMask(reduced, [0, 0, 704, 492], 'mosaic', 93),
     ]);
-    expect(
-      getMaxError(
-        reduced,
-        () => 127.5,
-        () => true,
-      ),
-    ).toBeLessThanOrEqual(4);
+    expect(getMaxError(reduced, () => 127.5, isAnyPixel)).toBeLessThanOrEqual(4);
   });
 
   test('changes nothing outside the feather with large cells', () => {
     const photo = createTexturedFrame(640, 480);
     const masked = renderCopy(photo, [createBoxMask(photo, BOX, 'mosaic', 100)]);
-    expect(getMaxError(masked, createReader(photo), isOutside(BOX, 2))).toBe(0);
+    expect(getMaxError(masked, createPixelReader(photo), isOutside(BOX, 2))).toBe(0);
   });
 
   test('averages only the pixels within the frame in a cell that the edge cuts', () => {
@@ -69,8 +64,9 @@ describe('mosaic', () => {
   test('leaves one colour in each cell', () => {
     const cellSize = 22;
     const masked = renderCopy(frame, [createBoxMask(frame, WHOLE_FRAME, 'mosaic', 60)]);
-    const read = createReader(masked);
-    const readCellCorner = (x, y, channel) => read(x - (x % cellSize), y - (y % cellSize), channel);
+    const readPixel = createPixelReader(masked);
+    const readCellCorner = (x, y, channel) =>
+      readPixel(x - (x % cellSize), y - (y % cellSize), channel);
     expect(getMaxError(masked, readCellCorner, isInside(WHOLE_FRAME))).toBe(0);
   });
 
@@ -78,7 +74,7 @@ describe('mosaic', () => {
     const first = renderCopy(frame, [createBoxMask(frame, BOX, 'mosaic')]);
     const moved = renderCopy(frame, [createBoxMask(frame, [210, 116, 405, 267], 'mosaic')]);
     expect(
-      getMaxError(moved, createReader(first), isInside([210, 116, 398, 262])),
+      getMaxError(moved, createPixelReader(first), isInside([210, 116, 398, 262])),
     ).toBeLessThanOrEqual(1);
   });
 });
@@ -91,12 +87,12 @@ describe('blur', () => {
       height: 720,
       getPixel: x => (x < 400 ? [0, 0, 0] : [255, 255, 255]),
     });
-    const read = createReader(
+    const readPixel = createPixelReader(
       renderCopy(edge, [createBoxMask(edge, [200, 350, 600, 370], 'blur', strength)]),
     );
     let variance = 0;
     for (let x = 201; x < 600; x += 1) {
-      variance += ((read(x, 360, 0) - read(x - 1, 360, 0)) / 255) * (x - 400) ** 2;
+      variance += ((readPixel(x, 360, 0) - readPixel(x - 1, 360, 0)) / 255) * (x - 400) ** 2;
     }
     return Math.sqrt(variance);
   }
@@ -118,13 +114,7 @@ describe('blur', () => {
   test('does not darken towards the edges of the frame', () => {
     const flat = generateFrame({ width: 300, height: 200, getPixel: () => [200, 200, 200] });
     const masked = renderCopy(flat, [createBoxMask(flat, [0, 0, 300, 200], 'blur', 100)]);
-    expect(
-      getMaxError(
-        masked,
-        () => 200,
-        () => true,
-      ),
-    ).toBeLessThanOrEqual(1);
+    expect(getMaxError(masked, () => 200, isAnyPixel)).toBeLessThanOrEqual(1);
   });
 });
 
@@ -134,7 +124,9 @@ test.each(['mosaic', 'blur'])('%s leaves no fine detail, even at the edges of th
     const checkerboard = generateFrame({ width: 650, height: 370, getPixel });
     return renderCopy(checkerboard, [createBoxMask(checkerboard, WHOLE_FRAME, style)]);
   });
-  expect(getMaxError(first, createReader(second), isInside(WHOLE_FRAME))).toBeLessThanOrEqual(2);
+  expect(getMaxError(first, createPixelReader(second), isInside(WHOLE_FRAME))).toBeLessThanOrEqual(
+    2,
+  );
 });
 
 test('solid holds nothing of the original', () => {

@@ -5,7 +5,7 @@ import {
   createBlurReference,
   createBoxMask,
   createMosaicReference,
-  createReader,
+  createPixelReader,
   createTexturedFrame,
   getMaxError,
   isInside,
@@ -60,7 +60,7 @@ test('a blur reads the original pixels under a separate solid mask nearby', () =
 test('a mask reads the original pixels under a weaker one', () => {
   const strongMask = createBoxMask(frame, FIRST_BOX, 'blur', 70);
   const masked = renderCopy(frame, [strongMask, createBoxMask(frame, SECOND_BOX, 'mosaic', 65)]);
-  const expected = createReader(renderCopy(frame, [strongMask]));
+  const expected = createPixelReader(renderCopy(frame, [strongMask]));
   expect(getMaxError(masked, expected, isInside(FIRST_BOX))).toBeLessThanOrEqual(1);
 });
 

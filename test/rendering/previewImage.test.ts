@@ -1,25 +1,24 @@
 import { renderMaskedImage, renderMaskPatch } from '../../src/rendering/previewImage';
-import { encodeThumbnail } from '../../src/rendering/thumbnail';
 import { generateFrame } from '../fakes/generatedMediaEngine';
 import { getTestSkia } from '../support/skia';
 import {
   copyFrame,
   createBoxMask,
-  createReader,
+  createPixelReader,
   createTexturedFrame,
   getMaxError,
+  isAnyPixel,
   isInside,
 } from './reference';
-import { convertToFrame, decodeJpeg, renderCopy } from './renderHelpers';
+import { convertToFrame, renderCopy } from './renderHelpers';
 
 const skia = getTestSkia();
-const isAnyPixel = () => true;
 
 test('a patch under a stronger mask shows what the whole masked frame shows there', () => {
   const frame = createTexturedFrame(320, 192);
   const strongMask = createBoxMask(frame, [20, 20, 150, 120], 'solid');
   const addedMask = createBoxMask(frame, [100, 60, 300, 170], 'mosaic');
-  const readExpected = createReader(renderCopy(frame, [strongMask, addedMask]));
+  const readExpected = createPixelReader(renderCopy(frame, [strongMask, addedMask]));
 
   const { image, rect } = renderMaskPatch(skia, frame, frame, [strongMask], addedMask);
 
@@ -36,20 +35,20 @@ describe('renderMaskedImage', () => {
 
   test('shows the frame itself without masks', () => {
     const preview = convertToFrame(renderMaskedImage(skia, frame, frame, []));
-    expect(getMaxError(preview, createReader(frame), isAnyPixel)).toBe(0);
+    expect(getMaxError(preview, createPixelReader(frame), isAnyPixel)).toBe(0);
   });
 
   test('shows what an export of the same frame holds', () => {
     const preview = convertToFrame(renderMaskedImage(skia, frame, frame, masks));
     expect(
-      getMaxError(preview, createReader(renderCopy(frame, masks)), isAnyPixel),
+      getMaxError(preview, createPixelReader(renderCopy(frame, masks)), isAnyPixel),
     ).toBeLessThanOrEqual(1);
   });
 
   test('leaves the frame unchanged', () => {
     const input = copyFrame(frame);
     renderMaskedImage(skia, input, frame, masks).dispose();
-    expect(getMaxError(input, createReader(frame), isAnyPixel)).toBe(0);
+    expect(getMaxError(input, createPixelReader(frame), isAnyPixel)).toBe(0);
   });
 
   test.each([
@@ -64,7 +63,7 @@ describe('renderMaskedImage', () => {
     };
     const source = generateFrame(media);
     const mask = createBoxMask(source, [200, 150, 600, 450], style, strength);
-    const readExport = createReader(renderCopy(source, [mask]));
+    const readExport = createPixelReader(renderCopy(source, [mask]));
 
     const reduced = generateFrame(media, { width: 400, height: 300 });
     const preview = convertToFrame(renderMaskedImage(skia, reduced, source, [mask]));
@@ -73,35 +72,5 @@ describe('renderMaskedImage', () => {
     expect(
       getMaxError(preview, readReducedExport, isInside([100, 75, 300, 225])),
     ).toBeLessThanOrEqual(7);
-  });
-});
-
-describe('encodeThumbnail', () => {
-  const frame = generateFrame({
-    width: 400,
-    height: 200,
-    getPixel: x => (x < 200 ? [20, 20, 20] : [220, 220, 220]),
-  });
-
-  test('scales the frame down to maxLongSide', () => {
-    expect(decodeJpeg(encodeThumbnail(skia, frame, { maxLongSide: 100 }))).toMatchObject({
-      width: 100,
-      height: 50,
-    });
-  });
-
-  test('shows only the part of the crop that lies within the frame', () => {
-    const crop = { x: 0.75, y: 0.5, w: 0.5, h: 0.25 };
-    const thumbnail = decodeJpeg(encodeThumbnail(skia, frame, { crop, maxLongSide: 500 }));
-    expect(thumbnail).toMatchObject({ width: 100, height: 50 });
-    expect(getMaxError(thumbnail, () => 220, isAnyPixel)).toBeLessThanOrEqual(2);
-  });
-
-  test('gives one pixel for a crop that has left the frame', () => {
-    const crop = { x: 1.5, y: -1, w: 0.2, h: 0.2 };
-    expect(decodeJpeg(encodeThumbnail(skia, frame, { crop, maxLongSide: 50 }))).toMatchObject({
-      width: 1,
-      height: 1,
-    });
   });
 });

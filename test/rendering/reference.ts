@@ -1,4 +1,4 @@
-// The spec's formulas in plain loops. Nothing here uses the renderer or its helpers.
+// The formulas of each style in plain loops. Nothing here uses the renderer or its helpers.
 import type { Mask } from '../../src/types/effect';
 import type { PixelFrame } from '../../src/types/media';
 import { generateFrame } from '../fakes/generatedMediaEngine';
@@ -31,12 +31,12 @@ export function copyFrame(frame: PixelFrame): PixelFrame {
   return { ...frame, pixels: frame.pixels.slice(0) };
 }
 
-export function createReader({ pixels, width }: PixelFrame) {
+export function createPixelReader({ pixels, width }: PixelFrame) {
   const bytes = new Uint8Array(pixels);
   return (x: number, y: number, channel: number) => bytes[(y * width + x) * 4 + channel];
 }
 
-export type Reader = ReturnType<typeof createReader>;
+export type PixelReader = ReturnType<typeof createPixelReader>;
 
 /** A box mask from pixel edges: left, top, right, bottom. */
 export function createBoxMask(
@@ -55,9 +55,9 @@ export function createBoxMask(
   return { style, strength, shape: { type: 'box', box } };
 }
 
-export function createMosaicReference(frame: PixelFrame, strength: number): Reader {
+export function createMosaicReference(frame: PixelFrame, strength: number): PixelReader {
   const { width, height } = frame;
-  const read = createReader(frame);
+  const readPixel = createPixelReader(frame);
   const cellSize = max(4, Math.round((min(width, height) * strength) / 1000));
   const means: Record<number, number> = {};
   function computeMean(left: number, top: number, channel: number): number {
@@ -65,7 +65,7 @@ export function createMosaicReference(frame: PixelFrame, strength: number): Read
     let count = 0;
     for (let y = top; y < min(top + cellSize, height); y += 1) {
       for (let x = left; x < min(left + cellSize, width); x += 1) {
-        sum += read(x, y, channel);
+        sum += readPixel(x, y, channel);
         count += 1;
       }
     }
@@ -79,8 +79,8 @@ export function createMosaicReference(frame: PixelFrame, strength: number): Read
 }
 
 /** A true Gaussian. Valid at least four sigmas away from the frame's edges. */
-export function createBlurReference(frame: PixelFrame, strength: number): Reader {
-  const read = createReader(frame);
+export function createBlurReference(frame: PixelFrame, strength: number): PixelReader {
+  const readPixel = createPixelReader(frame);
   const sigma = (min(frame.width, frame.height) * strength) / 2000;
   const radius = Math.ceil(4 * sigma);
   const weights = Array.from({ length: 2 * radius + 1 }, (_, index) =>
@@ -89,23 +89,23 @@ export function createBlurReference(frame: PixelFrame, strength: number): Reader
   const weightSum = weights.reduce((sum, weight) => sum + weight);
   const convolve = (getValue: (offset: number) => number) =>
     weights.reduce((sum, weight, index) => sum + weight * getValue(index - radius), 0) / weightSum;
-  return (x, y, channel) => convolve(dy => convolve(dx => read(x + dx, y + dy, channel)));
+  return (x, y, channel) => convolve(dy => convolve(dx => readPixel(x + dx, y + dy, channel)));
 }
 
 /** The largest channel difference over every `step`th pixel that `isIncluded` accepts. */
 export function getMaxError(
   frame: PixelFrame,
-  expected: Reader,
+  expected: PixelReader,
   isIncluded: (x: number, y: number) => boolean,
   step = 1,
 ): number {
-  const read = createReader(frame);
+  const readPixel = createPixelReader(frame);
   let maxError = -1;
   for (let y = 0; y < frame.height; y += step) {
     for (let x = 0; x < frame.width; x += step) {
       if (isIncluded(x, y)) {
         for (const channel of CHANNELS) {
-          maxError = max(maxError, abs(read(x, y, channel) - expected(x, y, channel)));
+          maxError = max(maxError, abs(readPixel(x, y, channel) - expected(x, y, channel)));
         }
       }
     }
@@ -114,6 +114,10 @@ export function getMaxError(
     throw new Error('isIncluded accepts no pixel');
   }
   return maxError;
+}
+
+export function isAnyPixel(): boolean {
+  return true;
 }
 
 export function isInside([left, top, right, bottom]: number[], outset = 0) {

@@ -2,35 +2,40 @@ import { generateFrame } from '../fakes/generatedMediaEngine';
 import {
   createBoxMask,
   createMosaicReference,
-  createReader,
+  createPixelReader,
   createTexturedFrame,
   getMaxError,
   getPolylineDistance,
+  isAnyPixel,
   isInside,
   isOutside,
 } from './reference';
 import { renderCopy } from './renderHelpers';
 
 const frame = createTexturedFrame(320, 200);
-const white = generateFrame({ width: 320, height: 200, getPixel: () => [255, 255, 255] });
+const whiteFrame = generateFrame({ width: 320, height: 200, getPixel: () => [255, 255, 255] });
 const BOX = [101, 53, 198, 142];
 
 describe('box', () => {
   test.each(['mosaic', 'blur', 'solid'])('%s changes nothing outside the 2 px feather', style => {
     const masked = renderCopy(frame, [createBoxMask(frame, BOX, style)]);
-    expect(getMaxError(masked, createReader(frame), isOutside(BOX, 2))).toBe(0);
+    expect(getMaxError(masked, createPixelReader(frame), isOutside(BOX, 2))).toBe(0);
   });
 
   test('fades out over the 2 px outside it', () => {
-    const read = createReader(renderCopy(white, [createBoxMask(white, BOX, 'solid')]));
+    const readPixel = createPixelReader(
+      renderCopy(whiteFrame, [createBoxMask(whiteFrame, BOX, 'solid')]),
+    );
     const opacityInThirds = [98, 99, 100, 101].map(x =>
-      Math.round(3 - (3 * read(x, 100, 0)) / 255),
+      Math.round(3 - (3 * readPixel(x, 100, 0)) / 255),
     );
     expect(opacityInThirds).toEqual([0, 1, 2, 3]);
   });
 
   test('covers the pixels that it only touches', () => {
-    const masked = renderCopy(white, [createBoxMask(white, [101.9, 53.9, 197.1, 141.1], 'solid')]);
+    const masked = renderCopy(whiteFrame, [
+      createBoxMask(whiteFrame, [101.9, 53.9, 197.1, 141.1], 'solid'),
+    ]);
     expect(getMaxError(masked, () => 0, isInside(BOX))).toBe(0);
   });
 
@@ -40,12 +45,12 @@ describe('box', () => {
   ])('is clipped at the %s of the frame', (_, box) => {
     const masked = renderCopy(frame, [createBoxMask(frame, box, 'solid')]);
     expect(getMaxError(masked, () => 0, isInside(box))).toBe(0);
-    expect(getMaxError(masked, createReader(frame), isOutside(box, 2))).toBe(0);
+    expect(getMaxError(masked, createPixelReader(frame), isOutside(box, 2))).toBe(0);
   });
 
   test('changes nothing from outside the frame', () => {
     const masked = renderCopy(frame, [createBoxMask(frame, [400, 50, 500, 100], 'blur')]);
-    expect(getMaxError(masked, createReader(frame), () => true)).toBe(0);
+    expect(getMaxError(masked, createPixelReader(frame), isAnyPixel)).toBe(0);
   });
 });
 
@@ -103,6 +108,6 @@ describe.each([
   test('changes no pixel that lies wholly outside the feather', () => {
     const masked = renderCopy(frame, [{ style: 'solid', strength: 80, shape }]);
     const isBeyondFeather = (x, y) => getDistance(x, y) > radius + 2 + Math.SQRT1_2;
-    expect(getMaxError(masked, createReader(frame), isBeyondFeather)).toBe(0);
+    expect(getMaxError(masked, createPixelReader(frame), isBeyondFeather)).toBe(0);
   });
 });

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { MAX_VIDEO_DURATION_MS } from '../../src/config/limits';
 import { AppError } from '../../src/domain/errors';
 import { createTestServices, type TestServices } from '../fakes/createTestServices';
-import { createGate } from '../fakes/gate';
+import { createLatch } from '../fakes/latch';
 import { changeAppState, press, renderApp } from '../support/renderApp';
 
 async function openCamera(prepare?: (services: TestServices) => void) {
@@ -165,11 +165,11 @@ describe('a recording', () => {
   });
 
   test('stops when the user closed the screen before the recorder had started', async () => {
-    const gate = createGate();
-    const services = await startRecording(({ cameraCapture }) => cameraCapture.setHook(gate.wait));
+    const latch = createLatch();
+    const services = await startRecording(({ cameraCapture }) => cameraCapture.setHook(latch.wait));
 
     await press('Close');
-    await act(async () => gate.open());
+    await act(async () => latch.release());
 
     expect(await findCapturedProject(services)).toMatchObject({ mediaType: 'video' });
   });

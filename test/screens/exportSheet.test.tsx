@@ -10,7 +10,7 @@ import {
   restartServices,
   type TestServices,
 } from '../fakes/createTestServices';
-import { createGate } from '../fakes/gate';
+import { createLatch } from '../fakes/latch';
 import { ESTIMATED_BYTE_COUNT } from '../fakes/timerExporter';
 import { getReachableQueries, press, renderApp, requestModalClose } from '../support/renderApp';
 import { seedProject } from '../support/seedProjects';
@@ -62,11 +62,11 @@ async function startFailingExport() {
 
 async function startPausedExport() {
   const services = await openSheet();
-  const gate = createGate();
-  services.videoExporter.setHook(gate.wait);
+  const latch = createLatch();
+  services.videoExporter.setHook(latch.wait);
   await press('Export');
   await screen.findByText('25%', { includeHiddenElements: true });
-  return { ...services, gate };
+  return { ...services, latch };
 }
 
 async function completeExport() {
@@ -162,21 +162,21 @@ describe('the check before export', () => {
 
 describe('a running export', () => {
   test('saves nothing after Cancel', async () => {
-    const { gate, photoLibrary } = await startPausedExport();
+    const { latch, photoLibrary } = await startPausedExport();
 
     await press('Cancel');
-    await act(async () => gate.open());
+    await act(async () => latch.release());
 
     expect(await screen.findByText('Export video')).toBeOnTheScreen();
     expect(photoLibrary.savedFiles).toEqual([]);
   });
 
   test("asks before Android's back button stops it", async () => {
-    const { gate } = await startPausedExport();
+    const { latch } = await startPausedExport();
 
     await requestModalClose();
     await press('Continue');
-    await act(async () => gate.open());
+    await act(async () => latch.release());
 
     expect(await screen.findByText('Saved to your library')).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { App } from '../../App';
 import { AppError } from '../../src/domain/errors';
 import { createTestServices, restartServices } from '../fakes/createTestServices';
-import { createGate } from '../fakes/gate';
+import { createLatch } from '../fakes/latch';
 import { importQueuedMedia, press, renderApp, requestModalClose } from '../support/renderApp';
 import { seedProject } from '../support/seedProjects';
 
@@ -33,8 +33,8 @@ test('acceptance check 1: a fresh install shows Import and Camera, and no sign-i
 describe('the project list', () => {
   test('does not show the empty state while it loads', async () => {
     const services = createTestServices();
-    const gate = createGate();
-    services.fileSystem.setHook(gate.wait);
+    const latch = createLatch();
+    services.fileSystem.setHook(latch.wait);
     render(<App services={services} />);
 
     expect(await screen.findByRole('progressbar', { name: 'Loading projects' })).toBeOnTheScreen();
@@ -147,12 +147,12 @@ describe('importing', () => {
 
   test('shows progress until the picker returns', async () => {
     const { mediaPicker } = await renderApp();
-    const gate = createGate();
-    mediaPicker.setHook(gate.wait);
+    const latch = createLatch();
+    mediaPicker.setHook(latch.wait);
 
     await press('Import');
     expect(screen.getByText('Importing…')).toBeOnTheScreen();
-    await act(async () => gate.open());
+    await act(async () => latch.release());
 
     await waitFor(() => expect(screen.queryByText('Importing…')).not.toBeOnTheScreen());
   });

@@ -1,6 +1,6 @@
 import { addStroke, EMPTY_EFFECT_SET } from '../../src/domain/effectCreation';
 import { createProjectStore } from '../../src/services/storage/projectStore';
-import { createGate } from '../fakes/gate';
+import { createLatch } from '../fakes/latch';
 import { createMemoryFileSystem } from '../fakes/memoryFileSystem';
 import { createMemoryKeyValueStore } from '../fakes/memoryKeyValueStore';
 
@@ -63,15 +63,15 @@ describe('saving', () => {
   test('coalesces the saves that arrive during a write', async () => {
     const { store, launchStore, fileSystem, files, addProject } = createStorage();
     let stored = withStroke(await addProject());
-    const gate = createGate();
-    fileSystem.setHook(gate.wait);
+    const latch = createLatch();
+    fileSystem.setHook(latch.wait);
     const saves = [store.saveProject(stored)];
-    await gate.reached;
+    await latch.reached;
     for (let index = 0; index < 20; index += 1) {
       stored = withStroke(stored);
       saves.push(store.saveProject(stored));
     }
-    gate.open();
+    latch.release();
     await Promise.all(saves);
     expect(listProjectFiles(files)).toEqual([getPath(stored, 3)]);
     expect(await launchStore().loadProject(stored.project.id)).toEqual(stored);

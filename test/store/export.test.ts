@@ -2,7 +2,7 @@ import { closeProject, openProject } from '../../src/store/thunks/editorThunks';
 import { shareExport } from '../../src/store/thunks/exportThunks';
 import { importMedia } from '../../src/store/thunks/importThunks';
 import { cancelJob, dismissJob, retryJob, startJob } from '../../src/store/thunks/jobThunks';
-import { createGate } from '../fakes/gate';
+import { createLatch } from '../fakes/latch';
 import {
   drawStroke,
   EXPORT_REQUEST,
@@ -126,12 +126,12 @@ describe('cancelling an export', () => {
 
   test('is too late once the photo library has the file', async () => {
     const app = await launchEditor();
-    const gate = createGate();
-    app.services.photoLibrary.setHook(gate.wait);
+    const latch = createLatch();
+    app.services.photoLibrary.setHook(latch.wait);
     void app.dispatch(startJob(EXPORT_REQUEST));
-    await gate.reached;
+    await latch.reached;
     const cancellation = app.dispatch(cancelJob());
-    gate.open();
+    latch.release();
     await cancellation;
     expect(app.getState().job.current?.state).toBe('done');
   });

@@ -7,7 +7,7 @@ import { openProject } from '../../src/store/thunks/editorThunks';
 import { deleteAllProjects, deleteProject } from '../../src/store/thunks/projectThunks';
 import { flushProject } from '../../src/store/thunks/saveThunks';
 import { restartServices } from '../fakes/createTestServices';
-import { createGate } from '../fakes/gate';
+import { createLatch } from '../fakes/latch';
 import { TEST_PHOTO, TEST_VIDEO } from '../fakes/testMedia';
 import {
   drawStroke,
@@ -78,10 +78,10 @@ describe('importing from the picker', () => {
 
   test('a second tap while the picker is open imports nothing', async () => {
     const app = await launchApp();
-    const gate = createGate();
-    app.services.mediaPicker.setHook(gate.wait);
+    const latch = createLatch();
+    app.services.mediaPicker.setHook(latch.wait);
     const imports = [importVideo(app), importVideo(app)];
-    gate.open();
+    latch.release();
     expect(await Promise.all(imports)).toEqual([expect.any(String), undefined]);
   });
 

@@ -89,3 +89,13 @@ export function failWith(code: AppError['code']) {
 export function waitUntilIdle() {
   return new Promise(resolve => setTimeout(resolve, 0));
 }
+
+export async function launchWithTwoFaces() {
+  const app = await launchEditor();
+  app.services.faceDetector.setFaces([FACE_BOX, OTHER_FACE_BOX]);
+  return app;
+}
+
+export function getJob(app) {
+  return app.getState().job.current;
+}

@@ -19,7 +19,7 @@ export function writeJson(name: string, content: unknown): string {
   return getTestPath(name);
 }
 
-/** One solid effect on every frame, as a person would write it: with the spec's fields only. */
+/** One solid effect on every frame, without the fields that only the app writes. */
 export function createEffects(effectFields = {}, box = MASK_BOX) {
   return {
     effects: [

@@ -4,7 +4,7 @@ import {
   analyzeScene,
   createFaceBox,
   findExposedFrames,
-  getRoomPixel,
+  getBlockPatternPixel,
   isBetween,
   isMasked,
   type Person,
@@ -92,21 +92,31 @@ test('a camera pan keeps an undetected face masked, as one identity', async () =
   };
 
   const { results, exposedFrames } = await analyzePerson(person, {
-    getBackground: (x, y, timestampMs) => getRoomPixel(x + 160 * getPanOffset(timestampMs), y, 1),
+    getBackground: (x, y, timestampMs) =>
+      getBlockPatternPixel(x + 160 * getPanOffset(timestampMs), y, 1),
   });
 
   expect(exposedFrames).toEqual([]);
   expect(results).toHaveLength(1);
 });
 
-test('a face stays masked through a clip longer than the history', async () => {
+describe('on a clip longer than the history', () => {
   const getBox = (timestampMs: number) => createFaceBox(0.5 + 0.3 * Math.sin(timestampMs / 700));
+  let analysis: Awaited<ReturnType<typeof analyzePerson>>;
 
-  const { results, exposedFrames } = await analyzePerson({ getBox }, { durationMs: 14_000 });
+  beforeAll(async () => {
+    analysis = await analyzePerson({ getBox }, { durationMs: 14_000 });
+  });
 
-  expect(exposedFrames).toEqual([]);
-  const times = results[0].keyframes.map(keyframe => keyframe.tMs);
-  expect(times.filter((tMs, index) => tMs <= times[index - 1])).toEqual([]);
+  test('a face stays masked', () => {
+    expect(analysis.exposedFrames).toEqual([]);
+  });
+
+  test('keyframe times strictly ascend', () => {
+    const timesMs = analysis.results[0].keyframes.map(keyframe => keyframe.tMs);
+
+    expect(timesMs.filter((tMs, index) => tMs <= timesMs[index - 1])).toEqual([]);
+  });
 });
 
 test('a clip of one frame is masked', async () => {
@@ -138,7 +148,7 @@ describe('for arbitrary detections', () => {
         frameRate: 10,
         people: [],
         getBackground: (x, y, timestampMs) =>
-          getRoomPixel(x, y, timestampMs < cutIndex * 100 ? 1 : 2),
+          getBlockPatternPixel(x, y, timestampMs < cutIndex * 100 ? 1 : 2),
         getDetections: timestampMs => samples[timestampMs / 100],
       });
 

@@ -1,8 +1,8 @@
 import { createExitCheck, sampleFaceColors } from '../../../src/tracking/faces/exitCheck';
 import { generateFrame, type Rgb } from '../../fakes/generatedMediaEngine';
 
-const SKIN: Rgb = [230, 180, 150];
-const FOLIAGE: Rgb = [70, 160, 100];
+const FACE_COLOR: Rgb = [230, 180, 150];
+const BACKGROUND: Rgb = [70, 160, 100];
 const EDGE_BOX = { x: 0.8, y: 0.4, w: 0.2, h: 0.2 };
 const CENTER_BOX = { ...EDGE_BOX, x: 0.4 };
 
@@ -11,7 +11,7 @@ function createFrame(skinStartX: number) {
   return generateFrame({
     width: 100,
     height: 100,
-    getPixel: x => (x >= skinStartX ? SKIN : FOLIAGE),
+    getPixel: x => (x >= skinStartX ? FACE_COLOR : BACKGROUND),
   });
 }
 
@@ -21,7 +21,7 @@ test('a box left on the background at an edge is an exit', () => {
   expect(createExitCheck(FACE_COLORS, EDGE_BOX)(createFrame(100), EDGE_BOX)).toBe(true);
 });
 
-test('a sliver of the face at an edge is no exit', () => {
+test('a narrow strip of the face at an edge is no exit', () => {
   expect(createExitCheck(FACE_COLORS, EDGE_BOX)(createFrame(95), EDGE_BOX)).toBe(false);
 });
 

@@ -5,7 +5,7 @@ import {
   createFaceBox,
   findExposedFrames,
   getReasons,
-  getRoomPixel,
+  getBlockPatternPixel,
   isBetween,
   type Person,
   type Scene,
@@ -14,9 +14,14 @@ import {
 
 const CENTER_BOX = createFaceBox(0.5);
 
-function createStillPerson(startMs: number, endMs: number, look = 0, box = CENTER_BOX): Person {
+function createStillPerson(
+  startMs: number,
+  endMs: number,
+  appearanceIndex = 0,
+  box = CENTER_BOX,
+): Person {
   return {
-    look,
+    appearanceIndex,
     getBox: timestampMs => (isBetween(timestampMs, startMs, endMs) ? box : undefined),
   };
 }
@@ -85,15 +90,15 @@ test('a detection box that jitters on a still face keeps one identity', async ()
   expect(results).toHaveLength(1);
 });
 
-test('a stranger who briefly replaces a face stays masked when that face is uncovered', async () => {
-  const stranger = createStillPerson(500, 800, 1);
-  const people = [createStillPerson(0, 500), stranger, createStillPerson(800, 1500)];
+test('another person who briefly replaces a face stays masked when that face is uncovered', async () => {
+  const otherPerson = createStillPerson(500, 800, 1);
+  const people = [createStillPerson(0, 500), otherPerson, createStillPerson(800, 1500)];
   const scene = { durationMs: 1500, people };
 
   const remainingRows = uncoverRowsAt(await analyzeScene(scene), CENTER_BOX, 0);
   const results = uncoverRowsAt(remainingRows, CENTER_BOX, 1450);
 
-  expect(findExposedFrames(scene, stranger, results)).toEqual([]);
+  expect(findExposedFrames(scene, otherPerson, results)).toEqual([]);
 });
 
 test('weak detections start no identity', async () => {
@@ -116,7 +121,7 @@ test('a single false detection on the background is not masked for the whole cli
   const [result] = await analyzeScene({
     durationMs: 5000,
     people: [],
-    getBackground: (x, y) => getRoomPixel(x, y, 1),
+    getBackground: (x, y) => getBlockPatternPixel(x, y, 1),
     getDetections: timestampMs => (timestampMs === 0 ? [{ ...CENTER_BOX, confidence: 1 }] : []),
   });
 
@@ -131,10 +136,10 @@ test('a face that moves further than its width between samples keeps its identit
 
 test('the second image of a fast face starts no identity', async () => {
   const getBox = (timestampMs: number) => createFaceBox(0.1 + Math.max(timestampMs, 0) / 450);
-  const getGhostBox = (timestampMs: number) =>
+  const getDuplicateBox = (timestampMs: number) =>
     timestampMs > 0 ? getBox(timestampMs - 33) : undefined;
 
-  const people = [{ getBox: getGhostBox }, { getBox }];
+  const people = [{ getBox: getDuplicateBox }, { getBox }];
   expect(await analyzeScene({ durationMs: 330, people })).toHaveLength(1);
 });
 
@@ -143,7 +148,7 @@ describe.each<[string, Omit<Scene, 'durationMs'>]>([
     'a cut to a look-alike in the same position',
     {
       people: [createStillPerson(0, 1020), createStillPerson(1020, 2000)],
-      getBackground: (x, y, timestampMs) => getRoomPixel(x, y, timestampMs < 1020 ? 1 : 2),
+      getBackground: (x, y, timestampMs) => getBlockPatternPixel(x, y, timestampMs < 1020 ? 1 : 2),
     },
   ],
   [
@@ -152,14 +157,15 @@ describe.each<[string, Omit<Scene, 'durationMs'>]>([
       people: [createStillPerson(0, 1020), createStillPerson(1020, 2000)],
       getBackground(x, y, timestampMs): Rgb {
         const fraction = Math.min(Math.max((timestampMs - 800) / 400, 0), 1);
-        const [from, to] = [getRoomPixel(x, y, 1), getRoomPixel(x, y, 2)];
-        const blend = (channel: number) => from[channel] + (to[channel] - from[channel]) * fraction;
-        return [blend(0), blend(1), blend(2)];
+        const [from, to] = [getBlockPatternPixel(x, y, 1), getBlockPatternPixel(x, y, 2)];
+        const blendChannel = (channel: number) =>
+          from[channel] + (to[channel] - from[channel]) * fraction;
+        return [blendChannel(0), blendChannel(1), blendChannel(2)];
       },
     },
   ],
   [
-    'a stranger who replaces a face within a shot',
+    'another person who replaces a face within a shot',
     { people: [createStillPerson(0, 1020, 0), createStillPerson(1020, 2000, 1)] },
   ],
 ])('%s', (_, options) => {
@@ -220,8 +226,8 @@ describe.each([
 });
 
 test('two people who walk side by side keep one identity each', async () => {
-  const people = [0.15, 0.35].map((startX, look) => ({
-    look,
+  const people = [0.15, 0.35].map((startX, appearanceIndex) => ({
+    appearanceIndex,
     getBox: (timestampMs: number) => createFaceBox(startX + timestampMs / 4000),
   }));
 

@@ -1,5 +1,5 @@
 import { isActiveAt } from '../../../src/domain/effectRules';
-import { FULL_FRAME, getIntersectionArea } from '../../../src/domain/geometry';
+import { clipBoxToFrame, FULL_FRAME, getIntersectionArea } from '../../../src/domain/geometry';
 import { getBoxAt } from '../../../src/domain/keyframes';
 import { createFaceAnalyzer } from '../../../src/services/analysis/faceAnalyzer';
 import type { TrackingResult } from '../../../src/types/effect';
@@ -14,7 +14,7 @@ export const FRAME_INTERVAL_MS = 1000 / 30;
 
 export interface Person {
   /** Chooses the colour and the features. People with the same number look the same. */
-  look?: number;
+  appearanceIndex?: number;
   /** Undefined while the person is not in the picture. */
   getBox(timestampMs: number): NormalizedBox | undefined;
   /** 0 if the detector misses the face. The default is 1, which ML Kit always reports. */
@@ -25,13 +25,13 @@ export interface Scene {
   durationMs: number;
   frameRate?: number;
   people: Person[];
-  /** The default is a plain wall. */
+  /** The default is one flat colour. */
   getBackground?(x: number, y: number, timestampMs: number): Rgb;
   /** Replaces the detections that follow from `people`. */
   getDetections?(timestampMs: number): DetectedFace[];
 }
 
-const WALL: Rgb = [110, 120, 130];
+const PLAIN_BACKGROUND: Rgb = [110, 120, 130];
 const SKIN_COLORS: Rgb[] = [
   [240, 190, 160],
   [110, 70, 45],
@@ -44,7 +44,7 @@ function getNoise(column: number, row: number, seed: number): number {
 }
 
 /** Large coloured blocks, in a layout that `seed` chooses. */
-export function getRoomPixel(x: number, y: number, seed: number): Rgb {
+export function getBlockPatternPixel(x: number, y: number, seed: number): Rgb {
   const getChannel = (channel: number) =>
     255 * getNoise(Math.floor(x / 40), Math.floor(y / 40), seed * 3 + channel);
   return [getChannel(0), getChannel(1), getChannel(2)];
@@ -61,19 +61,20 @@ export function isBetween(timestampMs: number, startMs: number, endMs: number): 
 /** Later people are in front of earlier ones. */
 function getScenePixel(scene: Scene, x: number, y: number, timestampMs: number): Rgb {
   for (let index = scene.people.length - 1; index >= 0; index--) {
-    const { getBox, look = 0 } = scene.people[index];
+    const { getBox, appearanceIndex = 0 } = scene.people[index];
     const box = getBox(timestampMs);
     if (box) {
       const faceX = (x / FRAME_SIZE.width - box.x) / box.w;
       const faceY = (y / FRAME_SIZE.height - box.y) / box.h;
       if (faceX >= 0 && faceX < 1 && faceY >= 0 && faceY < 1) {
-        const shade = 0.5 + getNoise(Math.floor(faceX * 4), Math.floor(faceY * 4), look) / 2;
-        const [red, green, blue] = SKIN_COLORS[look];
+        const shade =
+          0.5 + getNoise(Math.floor(faceX * 4), Math.floor(faceY * 4), appearanceIndex) / 2;
+        const [red, green, blue] = SKIN_COLORS[appearanceIndex];
         return [red * shade, green * shade, blue * shade];
       }
     }
   }
-  return scene.getBackground?.(x, y, timestampMs) ?? WALL;
+  return scene.getBackground?.(x, y, timestampMs) ?? PLAIN_BACKGROUND;
 }
 
 /** Like a real detector, it misses a face that is mostly outside the frame. */
@@ -124,9 +125,7 @@ export async function analyzeScene(scene: Scene): Promise<TrackingResult[]> {
 
 /** Whether one mask contains all of `box` that is in the frame. */
 export function isMasked(results: TrackingResult[], box: NormalizedBox, timestampMs: number) {
-  const x = Math.max(box.x, 0);
-  const y = Math.max(box.y, 0);
-  const visibleBox = { x, y, w: Math.min(box.x + box.w, 1) - x, h: Math.min(box.y + box.h, 1) - y };
+  const visibleBox = clipBoxToFrame(box);
   const visibleArea = getIntersectionArea(box, FULL_FRAME);
   return (
     visibleArea === 0 ||

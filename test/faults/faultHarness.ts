@@ -4,10 +4,10 @@ import { cancelJob } from '../../src/store/thunks/jobThunks';
 import { deleteProject } from '../../src/store/thunks/projectThunks';
 import { flushProject } from '../../src/store/thunks/saveThunks';
 import { createTestPlatform } from '../fakes/createTestServices';
-import { createGate } from '../fakes/gate';
+import { createLatch } from '../fakes/latch';
 import { launchApp, waitUntilIdle } from '../store/testApp';
 
-// A step is one call of a platform service: the only places at which a fault can occur.
+// A step is one call of a platform service: the only points at which a fault can occur.
 
 const WRITE_STEPS = ['writeText', 'appendText', 'writeBase64', 'setItem', 'saveMedia'];
 const ENCODER_STEPS = ['writeFrame', 'finishOutput'];
@@ -23,9 +23,9 @@ const DECODER_STEPS = [
 ];
 
 /** The app with all of its real services, over platform fakes that report each step. */
-export async function launchWorld() {
+async function launchHarness() {
   const platform = createTestPlatform();
-  const world = {
+  const harness = {
     isRendererBroken: false,
     /** Set by a scenario once its result must survive a kill. */
     isAcknowledged: false,
@@ -34,29 +34,29 @@ export async function launchWorld() {
   const { Skia } = platform.skia;
   const Surface = {
     ...Skia.Surface,
-    Make: (width, height) => (world.isRendererBroken ? null : Skia.Surface.Make(width, height)),
+    Make: (width, height) => (harness.isRendererBroken ? null : Skia.Surface.Make(width, height)),
   };
   platform.skia = { ...platform.skia, Skia: { ...Skia, Surface } };
 
-  const runStep = stepName => world.onStep(stepName);
+  const runStep = stepName => harness.onStep(stepName);
   platform.fileSystem.setHook(runStep);
   platform.keyValueStore.setHook(runStep);
   platform.mediaEngine.setHook(runStep);
   platform.faceDetector.setHook(() => runStep('detectFaces'));
   platform.photoLibrary.setHook(() => runStep('saveMedia'));
   platform.mediaPicker.setHook(() => runStep('pickMedia'));
-  return Object.assign(world, await launchApp(createAppServices(platform)));
+  return Object.assign(harness, await launchApp(createAppServices(platform)));
 }
 
-export type World = Awaited<ReturnType<typeof launchWorld>> & { projectId: string };
+export type FaultHarness = Awaited<ReturnType<typeof launchHarness>> & { projectId: string };
 
 export interface Fault {
   /** The steps at which the fault can begin. The default is all of them. */
   stepNames?: string[];
-  /** Whether it also strikes every later step. */
-  isLasting?: boolean;
+  /** Whether it also affects every later step. */
+  isPersistent?: boolean;
   /** Runs inside the step. `repeatAction` is the user's tap. */
-  inject(world: World, repeatAction: () => Promise<unknown>): void | Promise<void>;
+  inject(harness: FaultHarness, repeatAction: () => Promise<unknown>): void | Promise<void>;
 }
 
 function throwError(code: AppError['code']): never {
@@ -64,10 +64,10 @@ function throwError(code: AppError['code']): never {
 }
 
 const FAULTS = {
-  'process kill': { isLasting: true, inject: () => new Promise(() => {}) },
+  'process kill': { isPersistent: true, inject: () => new Promise(() => {}) },
   'full disk': {
     stepNames: [...WRITE_STEPS, ...ENCODER_STEPS],
-    isLasting: true,
+    isPersistent: true,
     inject: () => throwError('diskFull'),
   },
   'refused write': {
@@ -75,64 +75,66 @@ const FAULTS = {
     inject: () => throwError('writeFailed'),
   },
   'decoder error': { stepNames: DECODER_STEPS, inject: () => throwError('decoderUnavailable') },
-  'renderer error': { inject: world => void (world.isRendererBroken = true) },
-  cancel: { inject: world => void world.dispatch(cancelJob()) },
-  backgrounding: { inject: world => void world.dispatch(flushProject()) },
+  'renderer error': { inject: harness => void (harness.isRendererBroken = true) },
+  cancel: { inject: harness => void harness.dispatch(cancelJob()) },
+  backgrounding: { inject: harness => void harness.dispatch(flushProject()) },
   'backgrounding that stops the codecs': {
     stepNames: [...DECODER_STEPS, ...ENCODER_STEPS],
-    isLasting: true,
-    inject(world) {
-      void world.dispatch(flushProject());
+    isPersistent: true,
+    inject(harness) {
+      void harness.dispatch(flushProject());
       throwError('interrupted');
     },
   },
-  'double tap': { inject: (_world, repeatAction) => void repeatAction() },
-  'project deletion': { inject: world => void world.dispatch(deleteProject(world.projectId)) },
+  'double tap': { inject: (_harness, repeatAction) => void repeatAction() },
+  'project deletion': {
+    inject: harness => void harness.dispatch(deleteProject(harness.projectId)),
+  },
 } satisfies Record<string, Fault>;
 
 export type FaultName = keyof typeof FAULTS;
 
 export interface Scenario {
-  prepare(world: World): Promise<void>;
-  act(world: World): Promise<unknown>;
+  prepare(harness: FaultHarness): Promise<void>;
+  act(harness: FaultHarness): Promise<unknown>;
 }
 
 export interface FaultRun {
-  world: World;
+  harness: FaultHarness;
   /** The step at which the fault began, or `undefined` if the action had fewer steps. */
   stepName: string | undefined;
 }
 
-/** Runs the scenario in a new world, with the fault beginning at step `faultIndex`. */
+/** Runs the scenario in a new harness, with the fault beginning at step `faultIndex`. */
 export async function runWithFault(
   scenario: Scenario,
   faultName: FaultName,
   faultIndex: number,
 ): Promise<FaultRun> {
   const fault: Fault = FAULTS[faultName];
-  const world = (await launchWorld()) as World;
-  await scenario.prepare(world);
+  const harness = (await launchHarness()) as FaultHarness;
+  await scenario.prepare(harness);
   await waitUntilIdle();
 
-  const run: FaultRun = { world, stepName: undefined };
-  const injection = createGate();
+  const run: FaultRun = { harness, stepName: undefined };
+  const injection = createLatch();
   let stepCount = 0;
-  world.onStep = stepName => {
+  harness.onStep = stepName => {
     if (fault.stepNames && !fault.stepNames.includes(stepName)) {
       return;
     }
     const stepIndex = stepCount++;
-    if (stepIndex === faultIndex || (stepIndex > faultIndex && fault.isLasting)) {
+    if (stepIndex === faultIndex || (stepIndex > faultIndex && fault.isPersistent)) {
       run.stepName ??= stepName;
-      injection.open();
-      return fault.inject(world, () => scenario.act(world));
+      injection.release();
+      return fault.inject(harness, () => scenario.act(harness));
     }
   };
   // A killed action never ends. No fake here uses a timer, so all that can finish does so at once.
-  await Promise.race([scenario.act(world), injection.wait()]);
+  await Promise.race([scenario.act(harness), injection.wait()]);
   await waitUntilIdle();
 
-  world.onStep = () => {};
-  world.isRendererBroken = false;
+  harness.onStep = () => {};
+  harness.isRendererBroken = false;
   return run;
 }
