@@ -30,6 +30,8 @@ const FULL_STEERING_CONFIDENCE = 0.35;
 /** Confidences between which learning goes from none to full, so an occluder is learnt slowly. */
 const MIN_LEARNING_CONFIDENCE = 0.3;
 const FULL_LEARNING_CONFIDENCE = 0.7;
+/** With `hasStrictLearning`, only a match that would count as a recovery changes the appearance. */
+const MIN_STRICT_LEARNING_CONFIDENCE = MIN_RECOVERY_CONFIDENCE;
 /** Learning rates are per frame at 30 fps. Denser frames each count less. */
 const REFERENCE_INTERVAL_MS = 1000 / 30;
 /** Motion is not extrapolated further: a screen recording can hold one frame for seconds. */
@@ -57,6 +59,11 @@ export interface CorrelationTracker {
 export interface TrackerOptions {
   /** Looks for a missing object several boxes away. Among faces, that could find another person. */
   hasWideSearch?: boolean;
+  /**
+   * Learns no appearance from a half-hidden object. Without a detector to correct the track, an
+   * occluder that is learnt during a slow pass replaces the object for the rest of the clip.
+   */
+  hasStrictLearning?: boolean;
 }
 
 interface Candidate {
@@ -75,11 +82,14 @@ interface Candidate {
 export function createCorrelationTracker(
   firstFrame: PixelFrame,
   firstBox: NormalizedBox,
-  { hasWideSearch = false }: TrackerOptions = {},
+  { hasWideSearch = false, hasStrictLearning = false }: TrackerOptions = {},
 ): CorrelationTracker {
   const locator = createLocator(firstFrame, firstBox);
   const aligner = createBoxAligner(firstFrame, firstBox);
   const wideSearch = hasWideSearch ? createWideSearch(firstFrame, firstBox) : undefined;
+  const minAppearanceConfidence = hasStrictLearning
+    ? MIN_STRICT_LEARNING_CONFIDENCE
+    : MIN_LEARNING_CONFIDENCE;
   let motion = createMotion(firstBox);
   let previousTimestampMs = firstFrame.timestampMs;
   let usualQuality = INITIAL_USUAL_QUALITY;
@@ -118,10 +128,14 @@ export function createCorrelationTracker(
 
   function learnAppearance(frame: PixelFrame, candidate: Candidate, elapsedMs: number): void {
     const { match, box, quality, confidence } = candidate;
-    const weight =
-      computeRamp(confidence, MIN_LEARNING_CONFIDENCE, FULL_LEARNING_CONFIDENCE) *
+    const getWeight = (minConfidence: number) =>
+      computeRamp(confidence, minConfidence, FULL_LEARNING_CONFIDENCE) *
       computeRamp(elapsedMs, 0, REFERENCE_INTERVAL_MS);
-    usualQuality += USUAL_QUALITY_LEARNING_RATE * weight * (quality - usualQuality);
+    // usualQuality also follows weaker matches, so that a lasting change is learnt after a delay.
+    const qualityWeight = getWeight(MIN_LEARNING_CONFIDENCE);
+    usualQuality += USUAL_QUALITY_LEARNING_RATE * qualityWeight * (quality - usualQuality);
+
+    const weight = getWeight(minAppearanceConfidence);
     locator.learnAppearance(match, box, weight);
     aligner.learnAppearance(frame, box, weight);
     wideSearch?.learnAppearance(frame, box, weight);

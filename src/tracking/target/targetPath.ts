@@ -74,7 +74,10 @@ export function createTargetFollower(
   firstFrame: PixelFrame,
   firstBox: NormalizedBox,
 ): TargetFollower {
-  const tracker = createCorrelationTracker(firstFrame, firstBox, { hasWideSearch: true });
+  const tracker = createCorrelationTracker(firstFrame, firstBox, {
+    hasWideSearch: true,
+    hasStrictLearning: true,
+  });
   const samples: TargetSample[] = [
     {
       timestampMs: firstFrame.timestampMs,

@@ -87,6 +87,19 @@ describe('an object that passes behind another', () => {
   });
 });
 
+test('an object that passes slowly behind a pole is masked as it emerges', async () => {
+  const scene: Scene = {
+    getObject: ms => createRect(45 + ms * 0.02, 60),
+    occluder: { left: 64, top: 0, width: 24, height: 120 },
+  };
+  // The object's right side passes the pole's right side, at x = 88.
+  const emergenceMs = 1550;
+
+  const { exposedTimestamps } = await trackScene(scene, 3300);
+
+  expect(exposedTimestamps.filter(timestampMs => timestampMs >= emergenceMs)).toEqual([]);
+});
+
 describe('an object that vanishes', () => {
   const createScene = (absenceMs: number): Scene => ({
     getObject: ms => (ms < 310 || ms > 310 + absenceMs ? createRect(80, 60) : undefined),
