@@ -14,7 +14,7 @@ export function enforceMinimumSize(box: NormalizedBox): NormalizedBox {
   };
 }
 
-/** Moves or resizes `box` by the finger's travel. A moved box keeps its centre in the frame. */
+/** Moves or resizes `box` by the offset from `from` to `to`. A moved box keeps its centre in the frame. */
 export function dragBox(
   box: NormalizedBox,
   handle: BoxHandle,

@@ -13,7 +13,6 @@ import {
   LEFT_FACE_CENTER,
   openPhoto,
   openVideo,
-  pressInModal,
   readSavedEffectSet,
   RIGHT_FACE_CENTER,
   scrubThrough,
@@ -118,7 +117,7 @@ test('acceptance check 9: a Smart export is saved with its audio, below the sour
 
   await press('Export');
   await screen.findByText('Export video');
-  await pressInModal('Export');
+  await press('Export');
 
   await screen.findByText('Saved to your library');
   const { outputOptions } = services.mediaEngine.sessionOptions.find(

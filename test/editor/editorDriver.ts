@@ -1,5 +1,4 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { sizes } from '../../src/config/theme';
 import { createTestServices } from '../fakes/createTestServices';
@@ -122,11 +121,4 @@ export function startSliderDrag(name, value) {
   setLayout(screen.getByRole('adjustable', { name }), 99 + sizes.sliderThumb);
   const event = { x: value - 1 + sizes.sliderThumb / 2 };
   return startDrag(name, [event, event]);
-}
-
-/** Presses a button of the open sheet or dialog, where the screen under it has one of that name. */
-export async function pressInModal(name) {
-  const modal = screen.UNSAFE_getAllByType(Modal).findLast(({ props }) => props.visible);
-  const button = await within(modal).findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
 }

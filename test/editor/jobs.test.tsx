@@ -3,7 +3,7 @@ import { AppError } from '../../src/domain/errors';
 import { createTestServices, restartServices } from '../fakes/createTestServices';
 import { createLatch } from '../fakes/latch';
 import { press, pressAndroidBack, renderApp } from '../support/renderApp';
-import { chooseTool, LEFT_FACE, openVideo, pressInModal } from './editorDriver';
+import { chooseTool, LEFT_FACE, openVideo } from './editorDriver';
 
 describe('while an analysis runs', () => {
   let services;
@@ -36,7 +36,7 @@ describe('while an analysis runs', () => {
   test('staying in the editor keeps the job running', async () => {
     await press('Back');
 
-    await pressInModal('Stay');
+    await press('Stay');
 
     expect(await screen.findByText('Finding faces…')).toBeOnTheScreen();
   });
@@ -44,7 +44,7 @@ describe('while an analysis runs', () => {
   test('leaving the editor releases every decoder', async () => {
     await press('Back');
 
-    await pressInModal('Leave');
+    await press('Leave');
     await screen.findByRole('button', { name: 'Import' });
     await act(async () => latch.release());
 

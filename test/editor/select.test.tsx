@@ -9,7 +9,6 @@ import {
   getRowLabels,
   LEFT_FACE_CENTER,
   openVideo,
-  pressInModal,
   readSavedEffectSet,
   RIGHT_FACE_CENTER,
   scrubThrough,
@@ -134,7 +133,7 @@ test('"Show only these" covers a face that was visible and not chosen', async ()
   await press(/^Face 1,/, 'checkbox');
   await press(/^Face 2,/, 'checkbox');
 
-  await pressInModal('Show only these');
+  await press('Show only these');
 
   await expectMaskedAt(LEFT_FACE_CENTER);
   await expectClearAt(RIGHT_FACE_CENTER);
@@ -145,7 +144,7 @@ test('"Cover all" covers a visible face', async () => {
   await expectClearAt(LEFT_FACE_CENTER);
   await press('All faces');
 
-  await pressInModal('Cover all');
+  await press('Cover all');
 
   await expectMaskedAt(LEFT_FACE_CENTER);
 });

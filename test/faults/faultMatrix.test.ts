@@ -81,11 +81,11 @@ function checkAfterFailure(
 }
 
 async function checkRun(
-  faultedWorld: FaultHarness,
+  faultedHarness: FaultHarness,
   scenario: scenarios.CheckedScenario,
   fault: FaultName,
 ) {
-  let harness = faultedWorld;
+  let harness = faultedHarness;
   if (fault === 'process kill') {
     harness = await checkAfterKill(harness, scenario);
   } else {

@@ -1,6 +1,6 @@
 import { loadAndCompile, loadLiteRt, Tensor, type CompiledModel } from '@litertjs/core';
 import modelUrl from '@mediapipe/face_detection/face_detection_full_range.tflite?url';
-import { getIou } from '../../../src/domain/geometry';
+import { getIou, getLongSide } from '../../../src/domain/geometry';
 import type { FaceDetector } from '../../../src/services/interfaces';
 import type { DetectedFace, PixelFrame } from '../../../src/types/media';
 import { createPixelContext, readPixels } from './pixelCanvas';
@@ -27,7 +27,7 @@ function getInputValues(
   const frameContext = createPixelContext(frame);
   const imageData = new ImageData(new Uint8ClampedArray(frame.pixels), frame.width, frame.height);
   frameContext.putImageData(imageData, 0, 0);
-  const scale = INPUT_SIZE / Math.max(frame.width, frame.height);
+  const scale = INPUT_SIZE / getLongSide(frame);
   inputContext.fillRect(0, 0, INPUT_SIZE, INPUT_SIZE);
   inputContext.drawImage(frameContext.canvas, 0, 0, frame.width * scale, frame.height * scale);
 
@@ -46,7 +46,7 @@ function decodeFaces(
   regressors: ArrayLike<number>,
   logits: ArrayLike<number>,
 ): DetectedFace[] {
-  const scale = INPUT_SIZE / Math.max(frame.width, frame.height);
+  const scale = INPUT_SIZE / getLongSide(frame);
   const scaledWidth = frame.width * scale;
   const scaledHeight = frame.height * scale;
   const faces: DetectedFace[] = [];
@@ -69,7 +69,7 @@ function decodeFaces(
 
 function suppressDuplicates(faces: DetectedFace[]): DetectedFace[] {
   const keptFaces: DetectedFace[] = [];
-  for (const face of faces.toSorted((a, b) => b.confidence - a.confidence)) {
+  for (const face of faces.toSorted((first, second) => second.confidence - first.confidence)) {
     if (keptFaces.every(keptFace => getIou(keptFace, face) <= MAX_DISTINCT_FACE_IOU)) {
       keptFaces.push(face);
     }

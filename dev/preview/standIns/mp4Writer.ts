@@ -31,7 +31,7 @@ async function addAudioCopy(output: Output, track: InputAudioTrack): Promise<() 
   output.addAudioTrack(source);
   return async () => {
     for await (const packet of new EncodedPacketSink(track).packets()) {
-      // Sound that an edit list trimmed off must not travel hidden in the export.
+      // Sound that an edit list trimmed off must not remain hidden in the export.
       if (packet.timestamp >= -MAX_PRIMING_SECONDS) {
         await source.add(packet, { decoderConfig });
       }

@@ -3,7 +3,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { colors, durations, radii, sizes, spacing } from '../../config/theme';
 import { PressableScale } from './PressableScale';
 
-const THUMB_TRAVEL = sizes.switchWidth - sizes.switchHeight;
+const CHECKED_THUMB_OFFSET = sizes.switchWidth - sizes.switchHeight;
 
 interface ToggleSwitchProps {
   /** Read by screen readers. */
@@ -15,7 +15,9 @@ interface ToggleSwitchProps {
 
 export function ToggleSwitch({ label, value, disabled, onChange }: ToggleSwitchProps) {
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: durations.fade }) }],
+    transform: [
+      { translateX: withTiming(value ? CHECKED_THUMB_OFFSET : 0, { duration: durations.fade }) },
+    ],
   }));
   return (
     <PressableScale

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { toJpegDataUri } from '../../rendering/jpeg';
 import type { CurrentJob } from '../../store/slices/jobSlice';
 import type { Size } from '../../types/geometry';
 import { AppText } from '../common/AppText';
@@ -33,16 +34,13 @@ export function ExportProgressView(props: ExportProgressViewProps) {
     >
       <MediaFrame mediaSize={mediaSize} maxHeight={sizes.exportPreviewSmall}>
         {thumbnail ? (
-          <Image
-            source={{ uri: `data:image/jpeg;base64,${thumbnail}` }}
-            style={StyleSheet.absoluteFill}
-          />
+          <Image source={{ uri: toJpegDataUri(thumbnail) }} style={StyleSheet.absoluteFill} />
         ) : (
           <Icon name="image-outline" size="xl" color={colors.textMuted} />
         )}
       </MediaFrame>
       <View style={styles.progress}>
-        <View style={styles.figures}>
+        <View style={styles.progressLabels}>
           <TimeRemaining job={job} />
           <AppText aria-hidden variant="labelStrong" isNumeric isCompact>
             {formatPercent(job.progress)}
@@ -59,5 +57,5 @@ export function ExportProgressView(props: ExportProgressViewProps) {
 
 const styles = StyleSheet.create({
   progress: { gap: spacing.sm, paddingTop: spacing.xs },
-  figures: { flexDirection: 'row', justifyContent: 'space-between' },
+  progressLabels: { flexDirection: 'row', justifyContent: 'space-between' },
 });

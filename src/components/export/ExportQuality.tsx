@@ -20,7 +20,7 @@ interface ExportQualityProps {
   onChange(mode: ExportMode): void;
 }
 
-/** The choice of mode for a video. A photo has one format, which is shown in its place. */
+/** The choice of mode for a video. A photo has one format, which is shown instead. */
 export function ExportQuality({
   mediaType,
   mode,

@@ -20,7 +20,7 @@ import { ExportedVideo } from './ExportedVideo';
 import { ExportLayout } from './ExportLayout';
 import { MediaFrame } from './MediaFrame';
 
-const MIN_REPORTED_SAVING = 0.01;
+const MIN_REPORTED_SAVING_RATIO = 0.01;
 
 interface ExportResultViewProps {
   result: ExportResult;
@@ -40,12 +40,12 @@ export function ExportResultView({ result, mediaSize, saveError, onDone }: Expor
   const title = t(saveError ? 'notSaved.title' : 'saved.title');
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
-  const size = formatByteCount(result.byteCount);
-  const saving = 1 - result.byteCount / result.sourceByteCount;
+  const sizeText = formatByteCount(result.byteCount);
+  const savingRatio = 1 - result.byteCount / result.sourceByteCount;
   const sizeSummary =
-    saving >= MIN_REPORTED_SAVING
-      ? t('saved.smaller', { size, percent: formatPercent(saving) })
-      : size;
+    savingRatio >= MIN_REPORTED_SAVING_RATIO
+      ? t('saved.smaller', { size: sizeText, percent: formatPercent(savingRatio) })
+      : sizeText;
   const shareProps = {
     label: t('saved.share'),
     icon: 'export-variant',

@@ -15,7 +15,7 @@ export function ProjectsHeader({ onOpenSettings }: ProjectsHeaderProps) {
   const { t } = useTranslation('projects');
   return (
     <View style={styles.header}>
-      <View style={styles.identity}>
+      <View style={styles.brand}>
         <View style={styles.name}>
           <Logo size={sizes.logoSmall} />
           <AppText role="heading" variant="display" isCompact>
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.lg - spacing.xxs,
   },
-  identity: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
+  brand: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
   name: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   badge: {
     flexDirection: 'row',

@@ -45,8 +45,8 @@ export function useTimeDrag(options: TimeDragOptions) {
     onBegin: event => startDrag(event.x),
     onUpdate: event => {
       const rate = Math.abs(event.translationY) > FINE_DRAG_DISTANCE ? FINE_DRAG_RATE : 1;
-      const travelMs = (event.x - drag.current.offsetX) * millisecondsPerPoint * rate;
-      drag.current = { positionMs: drag.current.positionMs + travelMs, offsetX: event.x };
+      const deltaMs = (event.x - drag.current.offsetX) * millisecondsPerPoint * rate;
+      drag.current = { positionMs: drag.current.positionMs + deltaMs, offsetX: event.x };
       options.onChange(clamp(drag.current.positionMs, 0, durationMs));
     },
     onDeactivate: ({ canceled }) =>

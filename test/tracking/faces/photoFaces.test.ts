@@ -1,4 +1,3 @@
-import fc from 'fast-check';
 import { createPhotoResults } from '../../../src/tracking/faces/photoFaces';
 import { isMasked } from './scene';
 

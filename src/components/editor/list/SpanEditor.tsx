@@ -16,7 +16,7 @@ import type { SpanDraft, SpanEdge } from './useSpanDraft';
 
 const ACCESSIBILITY_STEP_MS = 500;
 /** A handle at either end of the clip overhangs the bar. */
-const HANDLE_REACH = { left: spacing.md, right: spacing.md };
+const HANDLE_HIT_SLOP = { left: spacing.md, right: spacing.md };
 const EDGE_LABEL_KEYS = { startMs: 'list.start', endMs: 'list.end' } as const;
 
 interface SpanEditorProps {
@@ -54,7 +54,7 @@ export function SpanEditor({
       <View
         testID="span-editor"
         collapsable={false}
-        hitSlop={HANDLE_REACH}
+        hitSlop={HANDLE_HIT_SLOP}
         onLayout={handleLayout}
         style={styles.editor}
       >
