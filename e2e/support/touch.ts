@@ -17,8 +17,6 @@ export interface Touchscreen {
 }
 
 const MOVE_EVENT_COUNT = 6;
-/** Chromium takes a finger that lifts while moving as a fling, and drops the next tap's click. */
-const REST_DURATION_MS = 150;
 /** A finger that lifts while moving starts a fling, and Chromium uses the next tap to stop it. */
 const REST_BEFORE_LIFT_MS = 150;
 
@@ -47,11 +45,6 @@ export async function createTouchscreen(page: Page): Promise<Touchscreen> {
 
   async function liftFingers() {
     await page.waitForTimeout(REST_BEFORE_LIFT_MS);
-    await sendEvent('touchEnd', []);
-  }
-
-  async function liftFingers() {
-    await page.waitForTimeout(REST_DURATION_MS);
     await sendEvent('touchEnd', []);
   }
 
