@@ -3,7 +3,12 @@ import { CAR_SCENE, getPlateBox } from '../../dev/samples/generator/carScene';
 import { GROUP_FACE_BOXES, GROUP_SCENE } from '../../dev/samples/generator/groupScene';
 import type { PixelBox } from '../../dev/samples/generator/svg';
 import { SAMPLES } from '../../dev/samples/samples';
-import { capturePage, createCanvasProbe, getSliderPoint, setSlider } from '../support/canvasProbe';
+import {
+  capturePage,
+  createCanvasInspector,
+  getSliderPoint,
+  setSlider,
+} from '../support/canvasInspector';
 import { expect, test } from '../support/guardedTest';
 import {
   chooseTool,
@@ -39,7 +44,7 @@ async function openGroupWithPen(page: Page) {
   const original = await capturePage(page);
   const touch = await createTouchscreen(page);
   await setSlider(page, touch, 'Width', 60);
-  const canvas = await createCanvasProbe(page, GROUP_SCENE);
+  const canvas = await createCanvasInspector(page, GROUP_SCENE);
   return {
     touch,
     canvas,
@@ -95,7 +100,7 @@ test('acceptance check 7: the mask follows a tracked plate during playback', asy
   const endSeconds = CAR_SCENE.durationSeconds;
   await openInEditor(page, SAMPLES.car);
   await chooseTool(page, 'Target');
-  const canvas = await createCanvasProbe(page, CAR_SCENE);
+  const canvas = await createCanvasInspector(page, CAR_SCENE);
   const touch = await createTouchscreen(page);
   await touch.dragFinger(...canvas.getCorners(getPlateBox(0)));
   await getButton(page, 'Track').tap();

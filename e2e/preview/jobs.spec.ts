@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { SAMPLES } from '../../dev/samples/samples';
 import { getFrameTimestampsMs } from '../headless/support/ffmpegTools';
-import { addPenDot } from '../support/canvasProbe';
+import { addPenDot } from '../support/canvasInspector';
 import { expect, test } from '../support/guardedTest';
 import {
   chooseTool,

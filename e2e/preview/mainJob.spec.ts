@@ -7,7 +7,7 @@ import {
   runFfmpeg,
   runFfprobe,
 } from '../headless/support/ffmpegTools';
-import { addPenDot } from '../support/canvasProbe';
+import { addPenDot } from '../support/canvasInspector';
 import { expect, test } from '../support/guardedTest';
 import { PRIVATE_TAG_PATTERN, writeFullHdClip } from '../support/phoneClip';
 import {

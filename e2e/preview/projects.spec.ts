@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { GROUP_FACE_BOXES } from '../../dev/samples/generator/groupScene';
 import { SAMPLES } from '../../dev/samples/samples';
 import { probeStreams } from '../headless/support/ffmpegTools';
-import { getStableBounds } from '../support/canvasProbe';
+import { getStableBounds } from '../support/canvasInspector';
 import { expect, test } from '../support/guardedTest';
 import {
   exportMedia,

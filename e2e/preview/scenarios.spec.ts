@@ -5,7 +5,7 @@ import { getPeopleFaceBoxes } from '../../dev/samples/generator/peopleScene';
 import type { PixelBox } from '../../dev/samples/generator/svg';
 import { SAMPLES } from '../../dev/samples/samples';
 import { probeStreams, readMetadataTags } from '../headless/support/ffmpegTools';
-import { createCanvasProbe, getSliderPoint } from '../support/canvasProbe';
+import { createCanvasInspector, getSliderPoint } from '../support/canvasInspector';
 import { expect, test } from '../support/guardedTest';
 import { PRIVATE_TAG_PATTERN, writeLocatedSample } from '../support/phoneClip';
 import {
@@ -58,7 +58,7 @@ test('a driver boxes a near plate and covers its whole approach', async ({ page 
   const position = await getSliderPoint(page, 'Position', boxedSeconds / CAR_SCENE.durationSeconds);
   await page.touchscreen.tap(position.x, position.y);
   await chooseTool(page, 'Target');
-  const canvas = await createCanvasProbe(page, CAR_SCENE);
+  const canvas = await createCanvasInspector(page, CAR_SCENE);
   const touch = await createTouchscreen(page);
   await touch.dragFinger(...canvas.getCorners(getPlateBox(boxedSeconds)));
   await getButton(page, 'Track').tap();
@@ -107,7 +107,7 @@ test('someone hides a line of text in a screenshot', async ({ page }) => {
   await chooseTool(page, 'Pen');
   await page.getByRole('radio', { name: 'Rectangle' }).tap();
   await page.getByRole('radio', { name: 'Solid' }).tap();
-  const canvas = await createCanvasProbe(page, MESSAGES_SCENE);
+  const canvas = await createCanvasInspector(page, MESSAGES_SCENE);
   const touch = await createTouchscreen(page);
   await touch.dragFinger(...canvas.getCorners({ x: x - 8, y: y - 8, w: w + 16, h: h + 16 }));
   await waitForEffect(page, 'Pen 1');

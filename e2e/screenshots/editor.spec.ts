@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { CAR_SCENE, getPlateBox } from '../../dev/samples/generator/carScene';
 import { DOOR_CODE_BOX, MESSAGES_SCENE } from '../../dev/samples/generator/messagesScene';
 import { SAMPLES } from '../../dev/samples/samples';
-import { createCanvasProbe, getSliderPoint, getStableBounds } from '../support/canvasProbe';
+import { createCanvasInspector, getSliderPoint, getStableBounds } from '../support/canvasInspector';
 import { createTouchscreen } from '../support/touch';
 import { test, type ScreenshotDriver } from './screenshotTest';
 
@@ -63,7 +63,7 @@ test('a target on a landscape video', async ({ app, page }) => {
   await app.capture('target-empty');
 
   const touch = await createTouchscreen(page);
-  const canvas = await createCanvasProbe(
+  const canvas = await createCanvasInspector(
     page,
     CAR_SCENE,
     app.getControl(editor.canvas.label, 'img'),
@@ -100,7 +100,7 @@ test('the pen on photos', async ({ app, page }) => {
   await app.capture('faces-photo');
 
   await app.tap(editor.tools.pen, 'tab');
-  const unitCanvas = await createCanvasProbe(page, UNIT_SIZE, canvasLocator);
+  const unitCanvas = await createCanvasInspector(page, UNIT_SIZE, canvasLocator);
   await touch.pressFingers(unitCanvas.getPagePoint(0.38, 0.3));
   await touch.moveFingers(unitCanvas.getPagePoint(0.5, 0.3));
   await app.capture('pen-drawing');
@@ -117,7 +117,7 @@ test('the pen on photos', async ({ app, page }) => {
   await app.tap(editor.tools.pen, 'tab');
   await app.tap(editor.pen.rectangle, 'radio');
   await app.tap(common.styles.solid, 'radio');
-  const canvas = await createCanvasProbe(page, MESSAGES_SCENE, canvasLocator);
+  const canvas = await createCanvasInspector(page, MESSAGES_SCENE, canvasLocator);
   await app.setFaults('disk=full');
   await touch.dragFinger(...canvas.getCorners(DOOR_CODE_BOX));
   await app.capture('pen-save-failed');

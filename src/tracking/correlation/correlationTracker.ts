@@ -18,14 +18,14 @@ const WIDE_SEARCH_CONFIDENCE = 0.6;
 const DISTANT_PEAK_FACTOR = 1.3;
 /** Beyond this offset the taper weakens and biases a match, so it is measured again from there. */
 const MAX_CENTERED_OFFSET_RATIO = 0.08;
-/** Share of the usual quality that the background alone reaches as a peak. */
+/** Share of the baseline quality that the background alone reaches as a peak. */
 const MIN_PLAUSIBLE_PEAK_RATIO = 0.2;
 /**
  * Confidences between which an unseen object's box goes from the prediction to the best match. A
  * blurred or turned object then stays inside the searched region until it can be recognized.
  */
-const MIN_STEERING_CONFIDENCE = 0.2;
-const FULL_STEERING_CONFIDENCE = 0.35;
+const MIN_CORRECTION_CONFIDENCE = 0.2;
+const FULL_CORRECTION_CONFIDENCE = 0.35;
 
 /** Confidences between which learning goes from none to full, so an occluder is learnt slowly. */
 const MIN_LEARNING_CONFIDENCE = 0.3;
@@ -38,8 +38,8 @@ const REFERENCE_INTERVAL_MS = 1000 / 30;
 const MAX_INTERVAL_MS = 200;
 
 /** What the object usually scores starts between a rigid and a turning one, and adapts in 1 s. */
-const INITIAL_USUAL_QUALITY = 0.6;
-const USUAL_QUALITY_LEARNING_RATE = 0.05;
+const INITIAL_BASELINE_QUALITY = 0.6;
+const BASELINE_QUALITY_LEARNING_RATE = 0.05;
 
 export interface TrackerEstimate {
   /** The object, without a margin. Below MIN_CONFIDENCE it is a prediction. */
@@ -92,13 +92,13 @@ export function createCorrelationTracker(
     : MIN_LEARNING_CONFIDENCE;
   let motion = createMotion(firstBox);
   let previousTimestampMs = firstFrame.timestampMs;
-  let usualQuality = INITIAL_USUAL_QUALITY;
+  let baselineQuality = INITIAL_BASELINE_QUALITY;
   let wasSeen = true;
 
-  function rateMatch(frame: PixelFrame, match: Match, isContinuous: boolean): Candidate {
+  function scoreMatch(frame: PixelFrame, match: Match, isContinuous: boolean): Candidate {
     const alignment = aligner.alignBox(frame, match.box, match.peak);
     const quality = getMatchQuality(match, alignment);
-    let confidence = getConfidence(quality, usualQuality);
+    let confidence = getConfidence(quality, baselineQuality);
     if (!isContinuous && confidence < MIN_RECOVERY_CONFIDENCE) {
       confidence *= MIN_CONFIDENCE / MIN_RECOVERY_CONFIDENCE;
     }
@@ -108,11 +108,11 @@ export function createCorrelationTracker(
   /** Makes at most two searches, which bounds the duration of a step. */
   function findCandidate(frame: PixelFrame, expectedBox: NormalizedBox): Candidate {
     const firstMatch = locator.findMatch(frame, expectedBox);
-    const isPlausible = wasSeen && firstMatch.peak >= MIN_PLAUSIBLE_PEAK_RATIO * usualQuality;
+    const isPlausible = wasSeen && firstMatch.peak >= MIN_PLAUSIBLE_PEAK_RATIO * baselineQuality;
     if (isPlausible && firstMatch.offsetRatio > MAX_CENTERED_OFFSET_RATIO) {
-      return rateMatch(frame, locator.findMatch(frame, firstMatch.box), true);
+      return scoreMatch(frame, locator.findMatch(frame, firstMatch.box), true);
     }
-    const nearby = rateMatch(frame, firstMatch, wasSeen);
+    const nearby = scoreMatch(frame, firstMatch, wasSeen);
     const proposedBox =
       nearby.confidence < WIDE_SEARCH_CONFIDENCE && wideSearch?.proposeBox(frame, expectedBox);
     if (!proposedBox) {
@@ -122,7 +122,7 @@ export function createCorrelationTracker(
     if (match.peak < nearby.match.peak * DISTANT_PEAK_FACTOR) {
       return nearby;
     }
-    const distant = rateMatch(frame, match, false);
+    const distant = scoreMatch(frame, match, false);
     return distant.confidence > nearby.confidence ? distant : nearby;
   }
 
@@ -131,9 +131,9 @@ export function createCorrelationTracker(
     const getWeight = (minConfidence: number) =>
       computeRamp(confidence, minConfidence, FULL_LEARNING_CONFIDENCE) *
       computeRamp(elapsedMs, 0, REFERENCE_INTERVAL_MS);
-    // usualQuality also follows weaker matches, so that a lasting change is learnt after a delay.
+    // baselineQuality also follows weaker matches, so that a lasting change is learnt after a delay.
     const qualityWeight = getWeight(MIN_LEARNING_CONFIDENCE);
-    usualQuality += USUAL_QUALITY_LEARNING_RATE * qualityWeight * (quality - usualQuality);
+    baselineQuality += BASELINE_QUALITY_LEARNING_RATE * qualityWeight * (quality - baselineQuality);
 
     const weight = getWeight(minAppearanceConfidence);
     locator.learnAppearance(match, box, weight);
@@ -153,8 +153,12 @@ export function createCorrelationTracker(
       motion = isContinuous ? updateMotion(motion, box, elapsedMs) : createMotion(box);
       learnAppearance(frame, candidate, elapsedMs);
     } else {
-      const steering = computeRamp(confidence, MIN_STEERING_CONFIDENCE, FULL_STEERING_CONFIDENCE);
-      const assumedBox = interpolateBox(expectedBox, candidate.match.box, steering);
+      const correctionWeight = computeRamp(
+        confidence,
+        MIN_CORRECTION_CONFIDENCE,
+        FULL_CORRECTION_CONFIDENCE,
+      );
+      const assumedBox = interpolateBox(expectedBox, candidate.match.box, correctionWeight);
       motion = decayMotion(motion, assumedBox, elapsedMs);
     }
     const hasLeftFrame = getVisibleRatio(motion.box) < MIN_VISIBLE_RATIO;

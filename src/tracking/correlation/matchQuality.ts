@@ -22,8 +22,8 @@ const RELIABLE_VISIBLE_RATIO = 0.25;
  * Limits of the quality that counts as full confidence. The lower one keeps a track that drifts onto
  * the background from lowering its own standard. The upper one allows for a plate that blurs.
  */
-const MIN_USUAL_QUALITY = 0.45;
-const MAX_USUAL_QUALITY = 0.8;
+const MIN_BASELINE_QUALITY = 0.45;
+const MAX_BASELINE_QUALITY = 0.8;
 
 export function getVisibleRatio(box: NormalizedBox): number {
   return getIntersectionArea(box, FULL_FRAME) / getBoxArea(box);
@@ -44,6 +44,6 @@ export function getMatchQuality(
 }
 
 /** Relative to what this object usually scores, so that one threshold suits every kind of object. */
-export function getConfidence(quality: number, usualQuality: number): number {
-  return Math.min(1, quality / clamp(usualQuality, MIN_USUAL_QUALITY, MAX_USUAL_QUALITY));
+export function getConfidence(quality: number, baselineQuality: number): number {
+  return Math.min(1, quality / clamp(baselineQuality, MIN_BASELINE_QUALITY, MAX_BASELINE_QUALITY));
 }

@@ -7,7 +7,7 @@ const GROWTH_SMOOTHING = 0.1;
 /** Below 1, so that growth fades out unless alignment keeps confirming it. */
 const GROWTH_RETENTION = 0.8;
 /** Time constant with which an unseen object's predicted motion comes to rest. */
-const COAST_DURATION_MS = 300;
+const MOTION_DECAY_MS = 300;
 
 /** An object's box and its change per millisecond of tracking, in either direction of time. */
 export interface Motion {
@@ -48,7 +48,7 @@ export function updateMotion(motion: Motion, box: NormalizedBox, elapsedMs: numb
 
 /** The motion after a frame on which the object was not seen, and is assumed to be at `box`. */
 export function decayMotion(motion: Motion, box: NormalizedBox, elapsedMs: number): Motion {
-  const decay = Math.exp(-elapsedMs / COAST_DURATION_MS);
+  const decay = Math.exp(-elapsedMs / MOTION_DECAY_MS);
   return {
     box,
     velocityX: motion.velocityX * decay,

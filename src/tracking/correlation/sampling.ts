@@ -1,4 +1,5 @@
 import { clamp } from '../../domain/geometry';
+import { BYTES_PER_PIXEL } from '../../domain/pixels';
 import type { NormalizedBox } from '../../types/geometry';
 import type { PixelFrame } from '../../types/media';
 
@@ -6,7 +7,6 @@ export const RED_OFFSET = 0;
 /** Green stands in for luma: it carries most of it, and costs one read instead of three. */
 export const GREEN_OFFSET = 1;
 export const BLUE_OFFSET = 2;
-const BYTES_PER_PIXEL = 4;
 
 export interface IndexRange {
   start: number;

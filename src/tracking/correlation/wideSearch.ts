@@ -20,7 +20,7 @@ const AREA_SIDE = 32;
 /** Samples around the expected position, which the correlation filter has searched already. */
 const SEARCHED_RADIUS = 1.5;
 /** How many earlier proposals are skipped, so that one look-alike cannot take every attempt. */
-const REMEMBERED_PROPOSAL_COUNT = 2;
+const RECENT_PROPOSAL_COUNT = 2;
 /** A memory of about 10 frames: colours are compared directly, so they must follow the lighting. */
 const THUMBNAIL_LEARNING_RATE = 0.1;
 
@@ -98,7 +98,7 @@ export function createWideSearch(firstFrame: PixelFrame, firstBox: NormalizedBox
       }
     }
     if (proposal) {
-      recentProposals = [proposal, ...recentProposals].slice(0, REMEMBERED_PROPOSAL_COUNT);
+      recentProposals = [proposal, ...recentProposals].slice(0, RECENT_PROPOSAL_COUNT);
     }
     return proposal;
   }

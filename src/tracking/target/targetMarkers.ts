@@ -5,25 +5,25 @@ import { findCutSides, isExtensionExhausted } from './cutSides';
 import type { TargetPath, TargetSample } from './targetPath';
 
 /** Below this confidence the object is half hidden or turning, which is when a box slips. */
-const DOUBTFUL_CONFIDENCE = 0.65;
+const MIN_RELIABLE_CONFIDENCE = 0.65;
 /** Confidence adapts to a match that worsens slowly, so the quality has a limit of its own. */
-const DOUBTFUL_QUALITY = 0.42;
-/** Doubtful frames this close together are reviewed as one moment. */
+const MIN_RELIABLE_QUALITY = 0.42;
+/** Unreliable frames this close together are reviewed as one moment. */
 const MERGE_INTERVAL_MS = 700;
-/** A single doubtful frame lies between two good ones, and the grown mask covers it. */
-const MIN_DOUBTFUL_FRAME_COUNT = 2;
-/** Confidence always falls as an object leaves the frame, so frames with less of it raise no doubt. */
-const MIN_JUDGED_VISIBLE_RATIO = 0.5;
+/** A single unreliable frame lies between two good ones, and the grown mask covers it. */
+const MIN_UNRELIABLE_FRAME_COUNT = 2;
+/** Confidence always falls as an object leaves the frame, so frames with less of it get no marker. */
+const MIN_MARKED_VISIBLE_RATIO = 0.5;
 
-function isDoubtful({ confidence, quality, box }: TargetSample): boolean {
-  const isPoorMatch = confidence < DOUBTFUL_CONFIDENCE || quality < DOUBTFUL_QUALITY;
-  return isPoorMatch && getVisibleRatio(box) >= MIN_JUDGED_VISIBLE_RATIO;
+function isUnreliable({ confidence, quality, box }: TargetSample): boolean {
+  const isPoorMatch = confidence < MIN_RELIABLE_CONFIDENCE || quality < MIN_RELIABLE_QUALITY;
+  return isPoorMatch && getVisibleRatio(box) >= MIN_MARKED_VISIBLE_RATIO;
 }
 
-function groupDoubtfulSamples(samples: TargetSample[]): TargetSample[][] {
+function groupUnreliableSamples(samples: TargetSample[]): TargetSample[][] {
   const groups: TargetSample[][] = [];
   let previousMs = Infinity;
-  for (const sample of samples.filter(isDoubtful)) {
+  for (const sample of samples.filter(isUnreliable)) {
     if (Math.abs(sample.timestampMs - previousMs) > MERGE_INTERVAL_MS) {
       groups.push([]);
     }
@@ -46,8 +46,8 @@ export function getSampleSpan(samples: TargetSample[]): Omit<ReviewMarker, 'reas
 /** In ascending order of time. */
 export function createTargetMarkers({ samples, isLost }: TargetPath): ReviewMarker[] {
   const lastSample = samples[samples.length - 1];
-  const markers = groupDoubtfulSamples(samples)
-    .filter(group => group.length >= MIN_DOUBTFUL_FRAME_COUNT)
+  const markers = groupUnreliableSamples(samples)
+    .filter(group => group.length >= MIN_UNRELIABLE_FRAME_COUNT)
     .map<ReviewMarker>(group => ({
       reason: group.some(({ confidence }) => confidence < MIN_CONFIDENCE)
         ? 'gapBridged'

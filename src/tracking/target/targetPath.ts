@@ -60,9 +60,9 @@ function spreadUncertainty(samples: TargetSample[]): void {
  * object may have kept its course, or jumped at any moment.
  */
 function bridgeGap(samples: TargetSample[], lastSeenIndex: number): void {
-  const corridor = uniteBoxes(samples[lastSeenIndex].box, samples[samples.length - 1].box);
+  const gapBounds = uniteBoxes(samples[lastSeenIndex].box, samples[samples.length - 1].box);
   for (const sample of samples.slice(lastSeenIndex + 1, -1)) {
-    sample.box = uniteBoxes(sample.box, corridor);
+    sample.box = uniteBoxes(sample.box, gapBounds);
   }
 }
 

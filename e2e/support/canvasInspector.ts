@@ -7,7 +7,7 @@ import { decodePicture, getRetainedDetail } from './pixelMeasures';
 import type { PagePoint, Touchscreen } from './touch';
 
 /** Relates the media's pixels to the page, while the canvas is not zoomed. */
-export interface CanvasProbe {
+export interface CanvasInspector {
   getPagePoint(mediaX: number, mediaY: number): PagePoint;
   getPageBox(mediaBox: PixelBox): PixelBox;
   getCenter(mediaBox: PixelBox): PagePoint;
@@ -56,11 +56,11 @@ export async function addPenDot(page: Page): Promise<void> {
   await waitForEffect(page, 'Pen 1');
 }
 
-export async function createCanvasProbe(
+export async function createCanvasInspector(
   page: Page,
   media: Size,
   canvasLocator = getCanvas(page),
-): Promise<CanvasProbe> {
+): Promise<CanvasInspector> {
   const canvas = await getStableBounds(canvasLocator);
   const scale = Math.min(canvas.w / media.width, canvas.h / media.height);
   const getPagePoint = (mediaX: number, mediaY: number) => ({
