@@ -1,4 +1,4 @@
-import { clamp, scaleBox } from '../../domain/geometry';
+import { clamp, interpolateBox, scaleBox } from '../../domain/geometry';
 import type { NormalizedBox } from '../../types/geometry';
 import type { PixelFrame } from '../../types/media';
 import {
@@ -21,6 +21,11 @@ import { computeRamp } from './ramp';
 /** The recent template keeps up with a fast change, and the stable one takes its drift back out. */
 const RECENT_LEARNING_RATE = 0.4;
 const STABLE_LEARNING_RATE = 0.05;
+/** A background that keeps flowing one way, as a road does, stretches the stable template too. */
+const LONG_TERM_LEARNING_RATE = 0.015;
+/** Similarities between which its step goes from ignored to applied. A poor match shrinks the box. */
+const MIN_LONG_TERM_SIMILARITY = 0.4;
+const FULL_LONG_TERM_SIMILARITY = 0.6;
 
 /**
  * Filter peaks between which alignment goes from ignored to fully applied. The texture of an object
@@ -103,11 +108,16 @@ function applyComparison(
   };
 }
 
-export function createBoxAligner(firstFrame: PixelFrame, firstBox: NormalizedBox): BoxAligner {
+export function createBoxAligner(
+  firstFrame: PixelFrame,
+  firstBox: NormalizedBox,
+  hasDriftCorrection: boolean,
+): BoxAligner {
   const map = createEdgeMap();
   sampleEdges(map, firstFrame, firstBox);
   const recentTemplate = createEdgeTemplate(map);
   const stableTemplate = createEdgeTemplate(map);
+  const longTermTemplate = hasDriftCorrection ? createEdgeTemplate(map) : undefined;
 
   /** Leaves the edges of `box` in `map`. */
   function measureBox(frame: PixelFrame, box: NormalizedBox, template: EdgeTemplate): Alignment {
@@ -152,13 +162,26 @@ export function createBoxAligner(firstFrame: PixelFrame, firstBox: NormalizedBox
       recent = runStep(rescaledBox, recentTemplate);
     }
     const stable = runStep(recent.box, stableTemplate);
-    return { box: stable.box, similarity: (recent.similarity + stable.similarity) / 2 };
+    const similarity = (recent.similarity + stable.similarity) / 2;
+    if (!longTermTemplate) {
+      return { box: stable.box, similarity };
+    }
+    const longTerm = runStep(stable.box, longTermTemplate);
+    const weight = computeRamp(
+      longTerm.similarity,
+      MIN_LONG_TERM_SIMILARITY,
+      FULL_LONG_TERM_SIMILARITY,
+    );
+    return { box: interpolateBox(stable.box, longTerm.box, weight), similarity };
   }
 
   function learnAppearance(frame: PixelFrame, box: NormalizedBox, weight: number): void {
     sampleEdges(map, frame, box);
     trainEdgeTemplate(recentTemplate, map, RECENT_LEARNING_RATE * weight);
     trainEdgeTemplate(stableTemplate, map, STABLE_LEARNING_RATE * weight);
+    if (longTermTemplate) {
+      trainEdgeTemplate(longTermTemplate, map, LONG_TERM_LEARNING_RATE * weight);
+    }
   }
 
   return { alignBox, learnAppearance };

@@ -64,6 +64,11 @@ export interface TrackerOptions {
    * occluder that is learnt during a slow pass replaces the object for the rest of the clip.
    */
   hasStrictLearning?: boolean;
+  /**
+   * Keeps the box off the background over a long track that no detector corrects: the filter is
+   * weighted towards the object, and long-term edges and colours correct each box.
+   */
+  hasDriftCorrection?: boolean;
 }
 
 interface Candidate {
@@ -82,10 +87,14 @@ interface Candidate {
 export function createCorrelationTracker(
   firstFrame: PixelFrame,
   firstBox: NormalizedBox,
-  { hasWideSearch = false, hasStrictLearning = false }: TrackerOptions = {},
+  {
+    hasWideSearch = false,
+    hasStrictLearning = false,
+    hasDriftCorrection = false,
+  }: TrackerOptions = {},
 ): CorrelationTracker {
-  const locator = createLocator(firstFrame, firstBox);
-  const aligner = createBoxAligner(firstFrame, firstBox);
+  const locator = createLocator(firstFrame, firstBox, hasDriftCorrection);
+  const aligner = createBoxAligner(firstFrame, firstBox, hasDriftCorrection);
   const wideSearch = hasWideSearch ? createWideSearch(firstFrame, firstBox) : undefined;
   const minAppearanceConfidence = hasStrictLearning
     ? MIN_STRICT_LEARNING_CONFIDENCE
@@ -147,18 +156,21 @@ export function createCorrelationTracker(
 
     const expectedBox = predictBox(motion, elapsedMs);
     const candidate = findCandidate(frame, expectedBox);
-    const { box, confidence, quality, isContinuous } = candidate;
+    const { match, confidence, quality, isContinuous } = candidate;
     wasSeen = confidence >= MIN_CONFIDENCE;
     if (wasSeen) {
+      const box = hasDriftCorrection
+        ? locator.centerBox(match, candidate.box, quality)
+        : candidate.box;
       motion = isContinuous ? updateMotion(motion, box, elapsedMs) : createMotion(box);
-      learnAppearance(frame, candidate, elapsedMs);
+      learnAppearance(frame, { ...candidate, box }, elapsedMs);
     } else {
       const correctionWeight = computeRamp(
         confidence,
         MIN_CORRECTION_CONFIDENCE,
         FULL_CORRECTION_CONFIDENCE,
       );
-      const assumedBox = interpolateBox(expectedBox, candidate.match.box, correctionWeight);
+      const assumedBox = interpolateBox(expectedBox, match.box, correctionWeight);
       motion = decayMotion(motion, assumedBox, elapsedMs);
     }
     const hasLeftFrame = getVisibleRatio(motion.box) < MIN_VISIBLE_RATIO;

@@ -1,7 +1,9 @@
 import { clamp } from '../../domain/geometry';
 import type { NormalizedBox, Size } from '../../types/geometry';
 import type { PixelFrame } from '../../types/media';
+import { centerOnColors, measureColorCentroid } from './colorCentering';
 import { classifyColors, createColorModel, getColorScore, trainColorModel } from './colorModel';
+import { createObjectWeighting } from './objectWeighting';
 import {
   CELL_COUNT,
   createSearchPatch,
@@ -20,8 +22,18 @@ const COLOR_WEIGHT = 0.2;
 const MIN_CANDIDATE_RATIO = 0.5;
 /** Colour is scored on this share of the box's sides, because its corners are often background. */
 const COLOR_BOX_SCALE = 0.8;
-/** Share of the models that one frame replaces: a memory of about 1 s. */
-const LEARNING_RATE = 0.035;
+
+/** Learning rates are the share of a model that one frame replaces: 0.035 is a memory of about 1 s. */
+const DEFAULT_SETTINGS = { learningRate: 0.035, objectColorLearningRate: 0.035, colorBitCount: 3 };
+/**
+ * The object's colours are remembered for 4 s, so a box that slips does not learn the background's.
+ * That many frames also fill a finer histogram, which separates dark clothes from a dark background.
+ */
+const DRIFT_CORRECTION_SETTINGS = {
+  learningRate: 0.028,
+  objectColorLearningRate: 0.0084,
+  colorBitCount: 4,
+};
 
 export interface Match {
   box: NormalizedBox;
@@ -38,6 +50,8 @@ export interface Match {
 export interface Locator {
   /** Searches around `expectedBox`. Leaves the patch of `keptMatch` intact, and no other. */
   findMatch(frame: PixelFrame, expectedBox: NormalizedBox, keptMatch?: Match): Match;
+  /** Corrects the drift of `box`, in the frame of `match`, by the object's colours. */
+  centerBox(match: Match, box: NormalizedBox, quality: number): NormalizedBox;
   /** `box` is the final position in the frame of `match`. `weight`, 0 to 1, scales the rate. */
   learnAppearance(match: Match, box: NormalizedBox, weight: number): void;
 }
@@ -65,11 +79,17 @@ function getRegionScale(box: NormalizedBox, frameSize: Size): Size {
   return { width: 1 + context / width, height: 1 + context / height };
 }
 
-export function createLocator(firstFrame: PixelFrame, firstBox: NormalizedBox): Locator {
+export function createLocator(
+  firstFrame: PixelFrame,
+  firstBox: NormalizedBox,
+  hasDriftCorrection: boolean,
+): Locator {
+  const settings = hasDriftCorrection ? DRIFT_CORRECTION_SETTINGS : DEFAULT_SETTINGS;
   const regionScale = getRegionScale(firstBox, firstFrame);
   const patches = [createSearchPatch(), createSearchPatch()];
   const filter = createTranslationFilter(patches[0]);
-  const colorModel = createColorModel();
+  const colorModel = createColorModel(settings.colorBitCount);
+  const objectWeighting = hasDriftCorrection ? createObjectWeighting(patches[0]) : undefined;
 
   function getRegion(box: NormalizedBox): NormalizedBox {
     const w = box.w * regionScale.width;
@@ -119,15 +139,33 @@ export function createLocator(firstFrame: PixelFrame, firstBox: NormalizedBox): 
     return { box, peak, colorScore, offsetRatio: Math.hypot(offsetX, offsetY), patch };
   }
 
-  function trainModels(patch: SearchPatch, box: NormalizedBox, learningRate: number): void {
-    trainFilter(filter, patch, box, learningRate);
-    trainColorModel(colorModel, patch, box, learningRate);
+  function trainModels(
+    patch: SearchPatch,
+    box: NormalizedBox,
+    learningRate: number,
+    objectColorLearningRate: number,
+  ): void {
+    const templateSpectra = objectWeighting?.computeSpectra(patch, box) ?? patch.spectra;
+    trainFilter(filter, patch, templateSpectra, box, learningRate);
+    trainColorModel(colorModel, patch, box, {
+      object: objectColorLearningRate,
+      background: learningRate,
+    });
   }
 
   extractPatch(patches[0], firstFrame, getRegion(firstBox));
-  trainModels(patches[0], firstBox, 1);
+  trainModels(patches[0], firstBox, 1, 1);
+  const firstCentroid = measureColorCentroid(colorModel, patches[0], firstBox);
   return {
     findMatch,
-    learnAppearance: ({ patch }, box, weight) => trainModels(patch, box, LEARNING_RATE * weight),
+    centerBox: ({ patch }, box, quality) =>
+      centerOnColors(box, measureColorCentroid(colorModel, patch, box), firstCentroid, quality),
+    learnAppearance: ({ patch }, box, weight) =>
+      trainModels(
+        patch,
+        box,
+        settings.learningRate * weight,
+        settings.objectColorLearningRate * weight,
+      ),
   };
 }

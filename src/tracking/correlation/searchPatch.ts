@@ -1,4 +1,4 @@
-import { scaleBox } from '../../domain/geometry';
+import { clamp, scaleBox } from '../../domain/geometry';
 import type { NormalizedBox, PixelRect } from '../../types/geometry';
 import type { PixelFrame } from '../../types/media';
 import { type ComplexSignal, computeFft, createSignal } from './fft';
@@ -43,6 +43,8 @@ export interface SearchPatch {
   /** Each complex channel holds two real features, so one transform serves both. */
   channels: Record<'direction' | 'orientation' | 'intensity' | 'chroma', ComplexSignal>;
   spectra: ComplexSignal[];
+  /** A transform overwrites its input, so it runs on this copy of a channel. */
+  fftInput: ComplexSignal;
 }
 
 export function createSearchPatch(): SearchPatch {
@@ -61,6 +63,7 @@ export function createSearchPatch(): SearchPatch {
     taper: new Float32Array(CELL_COUNT),
     channels,
     spectra: Object.values(channels).map(createSignal),
+    fftInput: createSignal(),
   };
 }
 
@@ -145,8 +148,17 @@ export function extractPatch(patch: SearchPatch, frame: PixelFrame, region: Norm
   computeTaper(patch);
   computeGradientFeatures(patch);
   computeColorFeatures(patch);
-  Object.values(patch.channels).forEach((channel, index) =>
-    computeFft(channel, patch.spectra[index]),
+  Object.values(patch.channels).forEach(({ real, imaginary }, index) => {
+    patch.fftInput.real.set(real);
+    patch.fftInput.imaginary.set(imaginary);
+    computeFft(patch.fftInput, patch.spectra[index]);
+  });
+}
+
+/** The share, 0 to 1, of each cell along one axis that lies from `start` over `length` cells. */
+export function getCellCoverage(start: number, length: number): Float32Array {
+  return new Float32Array(GRID_SIDE).map((_, index) =>
+    clamp(Math.min(index + 1 - start, start + length - index), 0, 1),
   );
 }
 

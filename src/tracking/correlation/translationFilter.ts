@@ -40,11 +40,13 @@ function writeGaussianPeak({ real, imaginary }: ComplexSignal, x: number, y: num
 
 /**
  * Learns that the object is at `box` in `patch`. The peak is placed off centre, so the patch that
- * found the object also trains the filter, and no second one is extracted.
+ * found the object also trains the filter, and no second one is extracted. The filter matches
+ * `templateSpectra`, and suppresses the frequencies that are common in the whole patch.
  */
 export function trainFilter(
   filter: TranslationFilter,
   patch: SearchPatch,
+  templateSpectra: ComplexSignal[],
   box: NormalizedBox,
   learningRate: number,
 ): void {
@@ -57,16 +59,17 @@ export function trainFilter(
 
   patch.spectra.forEach(({ real: featureRe, imaginary: featureIm }, channelIndex) => {
     const { real: numeratorRe, imaginary: numeratorIm } = filter.numerators[channelIndex];
+    const { real: templateRe, imaginary: templateIm } = templateSpectra[channelIndex];
     const denominatorRetention = channelIndex === 0 ? retention : 1;
     for (let index = 0; index < CELL_COUNT; index++) {
-      const re = featureRe[index];
-      const im = featureIm[index];
+      const re = templateRe[index];
+      const im = templateIm[index];
       const targetRe = peakRe[index] * learningRate;
       const targetIm = peakIm[index] * learningRate;
       numeratorRe[index] = numeratorRe[index] * retention + targetRe * re + targetIm * im;
       numeratorIm[index] = numeratorIm[index] * retention + targetIm * re - targetRe * im;
-      denominator[index] =
-        denominator[index] * denominatorRetention + (re * re + im * im) * learningRate;
+      const power = featureRe[index] * featureRe[index] + featureIm[index] * featureIm[index];
+      denominator[index] = denominator[index] * denominatorRetention + power * learningRate;
     }
   });
 }

@@ -77,6 +77,7 @@ export function createTargetFollower(
   const tracker = createCorrelationTracker(firstFrame, firstBox, {
     hasWideSearch: true,
     hasStrictLearning: true,
+    hasDriftCorrection: true,
   });
   const samples: TargetSample[] = [
     {

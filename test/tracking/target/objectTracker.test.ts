@@ -100,6 +100,14 @@ test('an object that passes slowly behind a pole is masked as it emerges', async
   expect(exposedTimestamps.filter(timestampMs => timestampMs >= emergenceMs)).toEqual([]);
 });
 
+test('a thin object is masked throughout although most of its box is static background', async () => {
+  const scene: Scene = { getObject: ms => createRect(40 + ms * 0.03, 60, 8, 30) };
+  const looseBox = getObjectBox({ getObject: () => createRect(40, 60, 24, 40) }, 0);
+  const { trackObject, findExposedTimestamps } = await prepareScene(scene, 1500);
+
+  expect(findExposedTimestamps(await trackObject({ box: looseBox }))).toEqual([]);
+});
+
 describe('an object that vanishes', () => {
   const createScene = (absenceMs: number): Scene => ({
     getObject: ms => (ms < 310 || ms > 310 + absenceMs ? createRect(80, 60) : undefined),
