@@ -92,7 +92,7 @@ export async function trackTarget(args: string[], job: JobContext): Promise<void
       0,
     );
     const result = await createObjectTracker(services).trackObject(
-      { source, timestampMs, box, marginRatio: TARGET_MARGIN_RATIO, direction: 'forward' },
+      { source, timestampMs, box, kind: 'target', direction: 'forward' },
       job,
     );
     throwIfAborted(job.signal);

@@ -1,3 +1,4 @@
+import { getMarginRatio } from '../../src/domain/effectRules';
 import { throwIfAborted } from '../../src/domain/errors';
 import { addMargin } from '../../src/domain/geometry';
 import type {
@@ -65,7 +66,8 @@ export function createScriptedObjectTracker(): ScriptedObjectTracker {
     },
     async trackObject(request, { signal, onProgress }) {
       requests.push(request);
-      const { source, box, marginRatio, direction } = request;
+      const { source, box, kind, direction } = request;
+      const marginRatio = getMarginRatio(kind);
       const firstMs = Math.floor(request.timestampMs);
       const sign = direction === 'forward' ? 1 : -1;
       const spanMs = direction === 'forward' ? (source.durationMs ?? 0) - firstMs : firstMs;

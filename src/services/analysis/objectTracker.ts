@@ -1,3 +1,4 @@
+import { getMarginRatio } from '../../domain/effectRules';
 import { throwIfAborted } from '../../domain/errors';
 import { clamp } from '../../domain/geometry';
 import { createTargetFollower } from '../../tracking/target/targetPath';
@@ -17,7 +18,7 @@ export function createObjectTracker({
   yieldToEventLoop,
 }: Pick<PlatformServices, 'mediaEngine' | 'yieldToEventLoop'>): ObjectTracker {
   async function trackObject(
-    { source, timestampMs, box, marginRatio, direction }: TrackObjectRequest,
+    { source, timestampMs, box, kind, direction }: TrackObjectRequest,
     { signal, onProgress }: JobContext,
   ): Promise<TrackingResult> {
     const { durationMs, fps } = source;
@@ -30,7 +31,8 @@ export function createObjectTracker({
     const video = getDecodeOptions(source, TRACKING_LONG_SIDE);
     const firstFrame = await readStillFrame(mediaEngine, source, TRACKING_LONG_SIDE, timestampMs);
     throwIfAborted(signal);
-    const follower = createTargetFollower(firstFrame, box);
+    // On turning heads, drift correction exposes more frames than it covers.
+    const follower = createTargetFollower(firstFrame, box, { hasDriftCorrection: kind !== 'face' });
     const originMs = firstFrame.timestampMs;
     const destinationMs = direction === 'forward' ? durationMs : 0;
 
@@ -48,7 +50,7 @@ export function createObjectTracker({
     await (direction === 'forward'
       ? traverseForward(traversal)
       : traverseBackward({ ...traversal, frameRate: fps, yieldStep }));
-    const result = await createTargetResult(follower.getPath(), marginRatio, yieldStep);
+    const result = await createTargetResult(follower.getPath(), getMarginRatio(kind), yieldStep);
     onProgress(1);
     return result;
   }

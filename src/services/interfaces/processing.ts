@@ -1,4 +1,4 @@
-import type { EffectSet, TrackingDirection, TrackingResult } from '../../types/effect';
+import type { EffectKind, EffectSet, TrackingDirection, TrackingResult } from '../../types/effect';
 import type { NormalizedBox, Size } from '../../types/geometry';
 import type { JobContext } from '../../types/job';
 import type { SourceMedia } from '../../types/project';
@@ -15,8 +15,8 @@ export interface TrackObjectRequest {
   timestampMs: number;
   /** The object itself, without a margin. */
   box: NormalizedBox;
-  /** Added on every side of the object to make each keyframe. */
-  marginRatio: number;
+  /** Decides the margin of each keyframe, and how the tracker corrects its drift. */
+  kind: EffectKind;
   direction: TrackingDirection;
 }
 

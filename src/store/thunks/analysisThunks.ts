@@ -1,5 +1,5 @@
 import { addTrackedEffects, type CreationContext } from '../../domain/effectCreation';
-import { getDefaultAppearance, getMarginRatio } from '../../domain/effectRules';
+import { getDefaultAppearance } from '../../domain/effectRules';
 import { throwIfAborted } from '../../domain/errors';
 import { findUnmatchedFaces } from '../../domain/faceMerge';
 import type { TargetJobRequest } from '../../domain/projectFileTypes';
@@ -54,9 +54,9 @@ export function runTargetJob(
   return async (_dispatch, getState, { services }) => {
     const before = selectEffectSet(getState());
     const continuedEffect = before.effects.find(({ id }) => id === effectId);
-    const marginRatio = getMarginRatio(continuedEffect?.kind ?? 'target');
+    const kind = continuedEffect?.kind ?? 'target';
     const result = await services.objectTracker.trackObject(
-      { source: project, box, timestampMs, direction, marginRatio },
+      { source: project, box, timestampMs, direction, kind },
       job,
     );
 

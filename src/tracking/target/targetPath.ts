@@ -1,7 +1,11 @@
 import { uniteBoxes } from '../../domain/geometry';
 import type { NormalizedBox } from '../../types/geometry';
 import type { PixelFrame } from '../../types/media';
-import { createCorrelationTracker, MIN_CONFIDENCE } from '../correlation/correlationTracker';
+import {
+  createCorrelationTracker,
+  MIN_CONFIDENCE,
+  type TrackerOptions,
+} from '../correlation/correlationTracker';
 import { computeRamp } from '../correlation/ramp';
 
 /** Tracking stops once the confidence has stayed below MIN_CONFIDENCE for this long. */
@@ -73,11 +77,12 @@ function bridgeGap(samples: TargetSample[], lastSeenIndex: number): void {
 export function createTargetFollower(
   firstFrame: PixelFrame,
   firstBox: NormalizedBox,
+  { hasDriftCorrection }: Pick<TrackerOptions, 'hasDriftCorrection'>,
 ): TargetFollower {
   const tracker = createCorrelationTracker(firstFrame, firstBox, {
     hasWideSearch: true,
     hasStrictLearning: true,
-    hasDriftCorrection: true,
+    hasDriftCorrection,
   });
   const samples: TargetSample[] = [
     {

@@ -23,10 +23,10 @@ describe('an object in plain view', () => {
     });
   });
 
-  test('has a mask little larger than the requested margin', async () => {
+  test('has a mask little larger than the margin of its kind', async () => {
     const { trackObject } = await prepareScene(MOVING_SCENE, 1000);
 
-    const { keyframes } = await trackObject({ marginRatio: 0.2 });
+    const { keyframes } = await trackObject({ kind: 'face' });
 
     const widthRatio = getBoxAt(keyframes, 500).w / getObjectBox(MOVING_SCENE, 500).w;
     expect(widthRatio).toBeGreaterThan(1.38);

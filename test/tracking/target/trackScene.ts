@@ -29,9 +29,8 @@ export async function prepareScene(scene: Scene, durationMs: number) {
   function trackObject(request: Partial<TrackObjectRequest> = {}, job: Partial<JobContext> = {}) {
     const { timestampMs = 0 } = request;
     const box = getObjectBox(scene, timestampMs);
-    const marginRatio = TARGET_MARGIN_RATIO;
     return tracker.trackObject(
-      { source, timestampMs, box, marginRatio, direction: 'forward', ...request },
+      { source, timestampMs, box, kind: 'target', direction: 'forward', ...request },
       { signal: { aborted: false }, onProgress() {}, ...job },
     );
   }
