@@ -4,7 +4,7 @@ import { setImmediate } from 'node:timers/promises';
 import { DEFAULT_SETTINGS } from '../../src/config/defaultSettings';
 import { createId } from '../../src/domain/createId';
 import { addTrackedEffects, EMPTY_EFFECT_SET } from '../../src/domain/effectCreation';
-import { getDefaultAppearance, TARGET_MARGIN_RATIO } from '../../src/domain/effectRules';
+import { getDefaultAppearance } from '../../src/domain/effectRules';
 import { throwIfAborted } from '../../src/domain/errors';
 import { exportModeSchema } from '../../src/domain/projectFileSchema';
 import { createFaceAnalyzer } from '../../src/services/analysis/faceAnalyzer';

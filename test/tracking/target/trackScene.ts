@@ -1,4 +1,4 @@
-import { isActiveAt, TARGET_MARGIN_RATIO } from '../../../src/domain/effectRules';
+import { isActiveAt } from '../../../src/domain/effectRules';
 import { FULL_FRAME, getIntersectionArea } from '../../../src/domain/geometry';
 import { getBoxAt } from '../../../src/domain/keyframes';
 import { createObjectTracker } from '../../../src/services/analysis/objectTracker';
